@@ -1,0 +1,24 @@
+-- Up Migration
+
+CREATE TABLE point_entries (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  user_id uuid NOT NULL,
+  fair_id uuid NOT NULL,
+  reason text NOT NULL CHECK (
+    reason IN ('reserved_attendance', 'interview', 'redemption', 'expiration', 'void', 'reversal')
+  ),
+  amount integer NOT NULL CHECK (amount <> 0),
+  ref_id uuid NOT NULL,
+  created_at timestamptz NOT NULL,
+  FOREIGN KEY (user_id, fair_id) REFERENCES reservations (user_id, fair_id)
+);
+CREATE INDEX point_entries_user_id_fair_id_index ON point_entries (user_id, fair_id);
+
+CREATE FUNCTION reject_point_entry_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION 'point_entries is append-only: % is not allowed', TG_OP;
+END
+$$;
+
+CREATE TRIGGER point_entries_append_only BEFORE UPDATE OR DELETE ON point_entries
+  FOR EACH ROW EXECUTE FUNCTION reject_point_entry_change();

@@ -1,0 +1,31 @@
+import { z } from '@hono/zod-openapi';
+import { queryRow, type Database } from '../../db/query.ts';
+import { LanguageSchema, RoleSchema } from '../../enums.ts';
+import { findProfile } from '../profiles/queries.ts';
+import { ProfileSchema } from '../profiles/schemas.ts';
+
+export const UserSchema = z
+  .object({
+    id: z.uuid(),
+    role: RoleSchema,
+    email: z.string(),
+    language: LanguageSchema,
+    displayName: z.string().nullable(),
+    companyId: z.uuid().nullable(),
+    companyName: z.string().nullable(),
+    profile: z.union([ProfileSchema, z.null()]),
+  })
+  .openapi('User');
+export type User = z.infer<typeof UserSchema>;
+
+export async function getUser(database: Database, userId: string): Promise<User> {
+  const account = await queryRow<Omit<User, 'profile'>>(
+    database,
+    `SELECT users.id, role, email, language, display_name AS "displayName",
+       company_id AS "companyId", companies.name AS "companyName"
+     FROM users LEFT JOIN companies ON companies.id = users.company_id
+     WHERE users.id = $1`,
+    [userId],
+  );
+  return { ...account, profile: (await findProfile(database, userId)) ?? null };
+}

@@ -1,0 +1,4 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { HttpApp } from '../../http/httpApp.ts';
+
+export const registerCandidateRoutes: (app: HttpApp, dependencies: Dependencies) => void = () => {};

@@ -1,0 +1,7 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { HttpApp } from '../../http/httpApp.ts';
+
+export const registerReservationRoutes: (
+  app: HttpApp,
+  dependencies: Dependencies,
+) => void = () => {};

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import type { HttpBindings } from '@hono/node-server';
+import { OpenAPIHono } from '@hono/zod-openapi';
+import type { Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { HTTPException } from 'hono/http-exception';
+import { routePath } from 'hono/route';
+import type { Dependencies } from '../dependencies.ts';
+import { ApiError } from './errors.ts';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export interface HttpEnvironment {
+  Bindings: HttpBindings;
+  Variables: { requestId: string };
+}
+export type HttpApp = OpenAPIHono<HttpEnvironment>;
+
+function sendError(context: Context<HttpEnvironment>, error: ApiError) {
+  const { code, message, fieldErrors, status } = error;
+  return context.json({ code, message, requestId: context.var.requestId, fieldErrors }, status);
+}
+
+/** Creates the Hono app with the middleware and error handling that every route shares. */
+export function createHttpApp({ clock, logger }: Dependencies): HttpApp {
+  const app = new OpenAPIHono<HttpEnvironment>({
+    defaultHook(result) {
+      if (result.success) return;
+      const fieldErrors = result.error.issues.map(({ path, message }) => ({
+        field: path.join('.'),
+        message,
+      }));
+      throw new ApiError('validation_failed', `Invalid request ${result.target}`, fieldErrors);
+    },
+  });
+
+  app.use(async (context, next) => {
+    const startedAt = performance.now();
+    const requestId = randomUUID();
+    context.set('requestId', requestId);
+    context.header('X-Request-Id', requestId);
+    context.header('X-Server-Time', clock.now().toISOString());
+    context.header('Cache-Control', 'no-store');
+    await next();
+    // The route pattern is logged instead of the URL, whose query can hold a name or an address.
+    logger.info({
+      requestId,
+      method: context.req.method,
+      route: routePath(context, -1),
+      status: context.res.status,
+      durationMs: Math.round(performance.now() - startedAt),
+    });
+  });
+
+  app.use(
+    bodyLimit({
+      maxSize: MAX_BODY_BYTES,
+      onError() {
+        throw new ApiError('payload_too_large', `Request body exceeds ${MAX_BODY_BYTES} bytes`);
+      },
+    }),
+  );
+
+  app.notFound((context) => sendError(context, new ApiError('not_found', 'No such route')));
+
+  app.onError((err, context) => {
+    if (err instanceof ApiError) return sendError(context, err);
+    if (err instanceof HTTPException && err.status < 500) {
+      return sendError(context, new ApiError('validation_failed', err.message));
+    }
+    logger.error({ err, requestId: context.var.requestId }, 'Request failed');
+    return sendError(context, new ApiError('internal_error', 'Internal server error'));
+  });
+
+  return app;
+}
