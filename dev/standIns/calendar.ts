@@ -1,0 +1,5 @@
+import type { Calendar } from '../../src/device/calendar';
+
+export function createCalendarStandIn(): Calendar {
+  return {};
+}

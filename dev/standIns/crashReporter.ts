@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../../src/device/crashReporter';
+
+export function createCrashReporterStandIn(): CrashReporter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifications } from '../../src/device/notifications';
+
+export function createNotificationsStandIn(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Passkeys } from '../../src/device/passkeys';
+
+export function createPasskeysStandIn(): Passkeys {
+  return {};
+}

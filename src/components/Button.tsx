@@ -1,0 +1,65 @@
+import { ActivityIndicator } from 'react-native';
+import type { IconName } from '../theme/icons';
+import { useTheme } from '../theme/ThemeProvider';
+import type { ColorName } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { className: 'bg-primary', color: 'on-accent' },
+  /** On a card, a sheet or a footer. */
+  secondary: { className: 'bg-field', color: 'foreground' },
+  /** Directly on the screen's background. */
+  surface: { className: 'bg-surface', color: 'foreground' },
+  danger: { className: 'bg-danger', color: 'on-accent' },
+  dangerTint: { className: 'bg-danger-tint', color: 'danger' },
+  link: { className: 'bg-transparent', color: 'primary' },
+} satisfies Record<string, { className: string; color: ColorName }>;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  isCompact?: boolean;
+  containerClassName?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  isCompact = false,
+  containerClassName,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { className, color } = VARIANTS[variant];
+  const sizeClassName = isCompact ? 'min-h-[44px] rounded-chip' : 'min-h-[54px] rounded-control';
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      containerClassName={containerClassName}
+      className={`flex-row items-center justify-center gap-2 px-4 py-2 ${sizeClassName} ${className} ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
+    >
+      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      <Text
+        variant={isCompact ? 'captionBold' : 'label'}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

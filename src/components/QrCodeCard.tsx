@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
+import { useBrightScreen } from '../hooks/useBrightScreen';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useServerTime } from '../hooks/useServerTime';
+import { getJapanTime } from '../i18n/japanTime';
+import { SCREEN_PADDING } from '../theme/tokens';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { RefreshCountdown } from './RefreshCountdown';
+import { SkeletonShape } from './Skeleton';
+import { Text } from './Text';
+
+const MODULE_COUNT = 29;
+const QUIET_ZONE_MODULE_COUNT = 4;
+const CARD_PADDING = 17;
+const MAX_CODE_SIZE = 360;
+
+function useCodeSize(): number {
+  const { width } = useWindowDimensions();
+  return Math.min(width - 2 * (SCREEN_PADDING + CARD_PADDING), MAX_CODE_SIZE);
+}
+
+export function QrCodeSkeleton() {
+  return (
+    <Card className="gap-4">
+      <SkeletonShape className="h-10 w-3/4 rounded-icon" />
+      <SkeletonShape className="aspect-square w-full rounded-control" />
+      <SkeletonShape className="h-6 w-1/2 self-center rounded-full" />
+    </Card>
+  );
+}
+
+interface QrCodeCardProps {
+  title: string;
+  subtitle: string;
+  qrToken: { token: string; issuedAt: string; expiresAt: string };
+  refreshSeconds: number;
+  /** What to do instead, shown in place of a code that expired before the next one arrived. */
+  expiredMessage: string;
+  /** Shown under the code. */
+  children?: ReactNode;
+}
+
+/** A rotating QR code with its countdown. The screen stays bright and awake while it is visible. */
+export function QrCodeCard({
+  title,
+  subtitle,
+  qrToken,
+  refreshSeconds,
+  expiredMessage,
+  children,
+}: QrCodeCardProps) {
+  const { t } = useTranslation();
+  const size = useCodeSize();
+  const isOnline = useIsOnline();
+  const isExpired = useServerTime((now) => now.getTime() > Date.parse(qrToken.expiresAt));
+  const time = getJapanTime(qrToken.expiresAt);
+  useBrightScreen();
+
+  return (
+    <Card className="gap-4">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="qrCode" />
+        <View className="flex-1">
+          <Text variant="label">{title}</Text>
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        </View>
+        {isOnline && (
+          <RefreshCountdown issuedAt={qrToken.issuedAt} refreshSeconds={refreshSeconds} />
+        )}
+      </View>
+      <View className="items-center justify-center self-center overflow-hidden rounded-control border border-border">
+        <View
+          accessible
+          role="img"
+          aria-label={t('common.qrCode.label')}
+          className={isExpired ? 'opacity-5' : 'opacity-100'}
+        >
+          <QrCode
+            value={qrToken.token}
+            size={size}
+            ecl="M"
+            color="#000000"
+            backgroundColor="#FFFFFF"
+            quietZone={(size / MODULE_COUNT) * QUIET_ZONE_MODULE_COUNT}
+          />
+        </View>
+        {isExpired && (
+          <View className="absolute items-center gap-2 px-6">
+            <IconTile icon="hourglass" tone="warning" size={56} />
+            <Text variant="heading" className="text-center">
+              {t('common.qrCode.expiredAt', { time })}
+            </Text>
+            <Text color="secondary" className="text-center">
+              {expiredMessage}
+            </Text>
+          </View>
+        )}
+      </View>
+      {!isOnline && !isExpired && (
+        <View className="items-center">
+          <Badge tone="warning" icon="clock" label={t('common.qrCode.validUntil', { time })} />
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}

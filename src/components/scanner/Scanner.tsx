@@ -1,0 +1,117 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useServices } from '../../services/services';
+import { PALETTES } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
+import { ScreenHeader } from '../ScreenHeader';
+import { Text } from '../Text';
+import { CameraPermissionPrompt } from './CameraPermissionPrompt';
+import { createScanFilter } from './scanFilter';
+import { useCameraPermission } from './useCameraPermission';
+
+// The camera image is dark in both themes.
+const FRAME_COLORS = {
+  idle: 'rgba(255, 255, 255, 0.7)',
+  success: PALETTES.dark.success,
+  warning: PALETTES.dark.warning,
+  danger: PALETTES.dark.danger,
+};
+
+interface ScannerProps {
+  title: string;
+  subtitle?: ReactNode;
+  leading: 'back' | 'account';
+  /** One sentence under the frame. */
+  hint?: string;
+  frameTone?: keyof typeof FRAME_COLORS;
+  /** Ignores codes, for example while a result is open. A code still in view stays ignored. */
+  isPaused?: boolean;
+  /** Called once per code that comes into view. */
+  onScan(text: string): void;
+  /** Results, shown over the bottom of the camera image. */
+  children?: ReactNode;
+}
+
+/** The full-screen QR scanner of reception, booth and exit. The camera runs only while visible. */
+export function Scanner({
+  title,
+  subtitle,
+  leading,
+  hint,
+  frameTone = 'idle',
+  isPaused = false,
+  onScan,
+  children,
+}: ScannerProps) {
+  const { t } = useTranslation();
+  const { camera } = useServices().device;
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isVisible = useIsScreenVisible();
+  const { permission, requestPermission } = useCameraPermission();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isNewScan] = useState(createScanFilter);
+  const isGranted = permission === 'granted';
+
+  function handleDetection(text: string): void {
+    if (isNewScan(text) && !isPaused) onScan(text);
+  }
+
+  return (
+    <View className="flex-1 bg-viewfinder">
+      {isVisible && <StatusBar style="light" />}
+      {isVisible && isGranted && (
+        <camera.Preview isTorchOn={isTorchOn} onDetect={handleDetection} />
+      )}
+      <View className="flex-1 bg-black/30" style={{ paddingTop: insets.top + 10 }}>
+        <ScreenHeader
+          isOverlay
+          title={title}
+          subtitle={subtitle}
+          leading={leading}
+          trailing={
+            isGranted && (
+              <IconButton
+                icon="torch"
+                label={t('scanner.torch')}
+                background="overlay"
+                isOn={isTorchOn}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            )
+          }
+        />
+        {permission && !isGranted && (
+          <CameraPermissionPrompt permission={permission} onRequest={requestPermission} />
+        )}
+        {isGranted && (
+          <>
+            <View className="min-h-[110px] flex-1 items-center justify-center gap-4 px-8 pb-3">
+              <View
+                className="aspect-square max-h-[220px] flex-1 rounded-[28px] border-[3px]"
+                style={{ borderColor: FRAME_COLORS[frameTone] }}
+              />
+              {hint !== undefined && (
+                <Text color="white" className="text-center">
+                  {hint}
+                </Text>
+              )}
+            </View>
+            <ScrollView
+              className="grow-0"
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={{ gap: 10, paddingHorizontal: 16, paddingBottom: bottomInset }}
+            >
+              {children}
+            </ScrollView>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

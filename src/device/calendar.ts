@@ -1,0 +1,5 @@
+export type Calendar = object;
+
+export function createNativeCalendar(): Calendar {
+  return {};
+}

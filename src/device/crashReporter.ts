@@ -1,0 +1,5 @@
+export type CrashReporter = object;
+
+export function createNativeCrashReporter(): CrashReporter {
+  return {};
+}

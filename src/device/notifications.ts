@@ -1,0 +1,5 @@
+export type Notifications = object;
+
+export function createNativeNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type OutboxStore = object;
+
+export function createNativeOutboxStore(): OutboxStore {
+  return {};
+}

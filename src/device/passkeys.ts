@@ -1,0 +1,5 @@
+export type Passkeys = object;
+
+export function createNativePasskeys(): Passkeys {
+  return {};
+}

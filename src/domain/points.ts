@@ -1,0 +1,15 @@
+import { POINT_RULES } from '../api/constraints';
+
+export const { CHECK_IN_POINTS, INTERVIEW_POINTS, POINTS_PER_GIFT } = POINT_RULES;
+
+export function getGiftProgress(balance: number) {
+  const remainder = balance % POINTS_PER_GIFT;
+  const missingPoints = POINTS_PER_GIFT - remainder;
+  return {
+    giftUnitCount: Math.floor(balance / POINTS_PER_GIFT),
+    /** The progress toward the next gift, from 0 to 1. */
+    fraction: remainder / POINTS_PER_GIFT,
+    missingPoints,
+    missingInterviewCount: Math.ceil(missingPoints / INTERVIEW_POINTS),
+  };
+}

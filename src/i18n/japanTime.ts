@@ -1,0 +1,26 @@
+// Japan has no daylight saving time, so a fixed offset is exact.
+const JAPAN_OFFSET_MS = 9 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function toJapanIsoString(instant: Date | string): string {
+  return new Date(new Date(instant).getTime() + JAPAN_OFFSET_MS).toISOString();
+}
+
+/** Returns the calendar date of `instant` in Japan, as YYYY-MM-DD. */
+export function getJapanDate(instant: Date | string): string {
+  return toJapanIsoString(instant).slice(0, 10);
+}
+
+/** Returns the time of day of `instant` in Japan, as HH:MM. */
+export function getJapanTime(instant: Date | string): string {
+  return toJapanIsoString(instant).slice(11, 16);
+}
+
+/** Returns the instant of `date` (YYYY-MM-DD) and `time` (HH:MM) in Japan. */
+export function getJapanInstant(date: string, time = '00:00'): Date {
+  return new Date(`${date}T${time}:00+09:00`);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}

@@ -1,0 +1,4 @@
+/** The shape of `English` with any strings, so that a missing or extra key fails the type check. */
+export type Translation<English> = {
+  [Key in keyof English]: English[Key] extends string ? string : Translation<English[Key]>;
+};

@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../test/fakeNetwork';
+import { renderApp } from '../../../test/renderApp';
+import { STAFF } from '../../../test/samples';
+
+const CODE_REQUEST_ROUTE = { 'POST /auth/code/request': { email: STAFF.email } };
+
+async function submitEmail(email) {
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send me a sign-in code' }));
+}
+
+async function enterCode(code) {
+  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
+}
+
+test('shows an error beside a malformed address', async () => {
+  await renderApp();
+
+  await submitEmail('suzuki@example');
+
+  expect(await screen.findByText("That doesn't look like an e-mail address.")).toBeOnTheScreen();
+});
+
+test('sends a full-width address in its normalized form', async () => {
+  const { network } = await renderApp({ routes: CODE_REQUEST_ROUTE });
+
+  await submitEmail(' Ｓｕｚｕｋｉ＠example.com ');
+  await screen.findByText('Check your e-mail');
+
+  expect(network.getRequests('POST /auth/code/request')[0].body.email).toBe(STAFF.email);
+});
+
+test('says that a refused code is invalid or expired', async () => {
+  const refusal = createErrorResponse(400, 'invalid_or_expired_code');
+  await renderApp({ routes: { ...CODE_REQUEST_ROUTE, 'POST /auth/code/verify': refusal } });
+  await submitEmail(STAFF.email);
+
+  await enterCode('123456');
+
+  expect(await screen.findByText(/invalid or expired/)).toBeOnTheScreen();
+});
+
+test("opens the role's tabs after the sixth digit of a valid code", async () => {
+  const signIn = { token: 'session-token', user: STAFF };
+  await renderApp({ routes: { ...CODE_REQUEST_ROUTE, 'POST /auth/code/verify': signIn } });
+  await submitEmail(STAFF.email);
+
+  await enterCode('123 456');
+
+  expect(await screen.findByRole('tab', { name: 'Reception' })).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export function usePendingRedemptionCount(): number {
+  return 0;
+}

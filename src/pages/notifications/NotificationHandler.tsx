@@ -1,0 +1,3 @@
+export function NotificationHandler() {
+  return null;
+}

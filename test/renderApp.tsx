@@ -1,0 +1,34 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+import { createStandInDevice, type StandInDevice } from '../dev/standIns/device';
+import type { Schemas } from '../src/api/types';
+import { App } from '../src/App';
+import { createServices } from '../src/services/services';
+import { createFakeNetwork, SERVER_TIME, type FakeRoutes } from './fakeNetwork';
+import { createMemoryStorage } from './memoryStorage';
+
+interface RenderAppOptions {
+  /** Omit it to start signed out. */
+  user?: Schemas['User'];
+  routes?: FakeRoutes;
+  configureDevice?(device: StandInDevice): void;
+}
+
+/** Renders the whole app, in English, on stand-in adapters and a fake network. */
+export async function renderApp({ user, routes, configureDevice }: RenderAppOptions = {}) {
+  onlineManager.setOnline(true);
+  const network = createFakeNetwork({ 'GET /me': user ?? null, ...routes });
+  const device = createStandInDevice(createMemoryStorage(), network);
+  configureDevice?.(device);
+
+  const services = await createServices(device, 'https://api.example.com');
+  services.serverClock.synchronize(SERVER_TIME);
+  services.preferences.language.setValue('en');
+  services.preferences.hasOfferedPasskey.setValue(true);
+  services.preferences.hasOfferedNotifications.setValue(true);
+  if (user) await services.session.start({ token: 'session-token', user });
+
+  render(<App services={services} />);
+  await act(async () => {});
+  return { device, network, services };
+}
