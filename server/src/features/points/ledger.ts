@@ -19,7 +19,7 @@ export interface NewPointEntry {
   createdAt: Date;
 }
 
-/** The only write to the ledger. It locks the reservation row until `transaction` ends. */
+/** Appends one entry and locks the reservation row until `transaction` ends. */
 export async function appendPointEntry(
   transaction: Transaction,
   { userId, fairId, reason, amount, refId, createdAt }: NewPointEntry,
