@@ -11,3 +11,20 @@ export function buildVisibleExhibitCondition(nowParameter: `$${number}`): string
       <= (${nowParameter}::timestamptz AT TIME ZONE 'Asia/Tokyo')::date
   )`;
 }
+
+/**
+ * Returns a SQL condition on the table `companies`: the company has a visible exhibit, or the
+ * seeker `userIdParameter` has met it.
+ */
+export function buildReadableCompanyCondition(
+  userIdParameter: `$${number}`,
+  nowParameter: `$${number}`,
+): string {
+  return `EXISTS (
+    SELECT FROM exhibits JOIN fairs ON fairs.id = exhibits.fair_id
+    WHERE exhibits.company_id = companies.id AND (
+      ${buildVisibleExhibitCondition(nowParameter)}
+      OR exhibits.id IN (SELECT exhibit_id FROM interviews WHERE user_id = ${userIdParameter})
+    )
+  )`;
+}
