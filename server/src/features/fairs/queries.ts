@@ -1,9 +1,14 @@
-import { queryRows, type Database } from '../../db/query.ts';
+import { queryRow, queryRows, type Database } from '../../db/query.ts';
 import { getJapanDate } from '../../time/japanTime.ts';
 import { buildVisibleExhibitCondition } from '../exhibits/visibility.ts';
-import type { Fair } from './schemas.ts';
+import type { Fair, Reservation } from './schemas.ts';
 
 export type FairRow = Omit<Fair, 'isReservable' | 'isCurrent'>;
+
+const RESERVATION_JSON = `json_build_object(
+  'id', id, 'number', number, 'note', note, 'status', status, 'checkedInAt', checked_in_at,
+  'exitedAt', (SELECT max(confirmed_at) FROM exit_requests
+               WHERE fair_id = reservations.fair_id AND user_id = reservations.user_id))`;
 
 // $1 is the user's id and $2 the current instant.
 const SELECT_FAIRS = `
@@ -16,10 +21,7 @@ const SELECT_FAIRS = `
      FROM seminars WHERE fair_id = fairs.id) AS seminars,
     (SELECT count(*)::int FROM exhibits
      WHERE fair_id = fairs.id AND ${buildVisibleExhibitCondition('$2')}) AS "exhibitorCount",
-    (SELECT json_build_object(
-       'id', id, 'number', number, 'note', note, 'status', status, 'checkedInAt', checked_in_at,
-       'exitedAt', (SELECT max(confirmed_at) FROM exit_requests
-                    WHERE fair_id = fairs.id AND user_id = $1))
+    (SELECT ${RESERVATION_JSON}
      FROM reservations WHERE fair_id = fairs.id AND user_id = $1) AS reservation,
     (SELECT coalesce(sum(amount), 0)::int FROM point_entries
      WHERE fair_id = fairs.id AND user_id = $1) AS "pointBalance"
@@ -43,4 +45,16 @@ export function selectAttendedPastFairs(database: Database, userId: string, now:
      ORDER BY date DESC, open_at, id`,
     [userId, now, getJapanDate(now)],
   );
+}
+
+export async function selectReservation(
+  database: Database,
+  reservationId: string,
+): Promise<Reservation> {
+  const { reservation } = await queryRow<{ reservation: Reservation }>(
+    database,
+    `SELECT ${RESERVATION_JSON} AS reservation FROM reservations WHERE id = $1`,
+    [reservationId],
+  );
+  return reservation;
 }

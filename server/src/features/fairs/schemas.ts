@@ -21,6 +21,7 @@ export const ReservationSchema = z
     exitedAt: z.iso.datetime({ offset: true }).nullable(),
   })
   .openapi('Reservation');
+export type Reservation = z.infer<typeof ReservationSchema>;
 
 /** A fair as one user sees it. Dates and times of day are in Japan time. */
 export const FairSchema = z

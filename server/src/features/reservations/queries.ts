@@ -1,0 +1,62 @@
+import { queryOptionalRow, queryRow, queryRows, type Transaction } from '../../db/query.ts';
+import type { FairStatus, ReservationStatus } from '../../enums.ts';
+
+export interface ReservationKey {
+  userId: string;
+  fairId: string;
+}
+
+/** Holds the fair's status until `transaction` ends. Other reservations can proceed meanwhile. */
+export function lockFairStatus(transaction: Transaction, fairId: string) {
+  return queryOptionalRow<{ date: string; closeAt: string; status: FairStatus }>(
+    transaction,
+    'SELECT date, close_at AS "closeAt", status FROM fairs WHERE id = $1 FOR SHARE',
+    [fairId],
+  );
+}
+
+export function lockReservation(transaction: Transaction, { userId, fairId }: ReservationKey) {
+  return queryOptionalRow<{ id: string; status: ReservationStatus }>(
+    transaction,
+    'SELECT id, status FROM reservations WHERE user_id = $1 AND fair_id = $2 FOR UPDATE',
+    [userId, fairId],
+  );
+}
+
+/** Inserts nothing if the user has a reservation for the fair, or if `number` is taken there. */
+export async function insertReservation(
+  transaction: Transaction,
+  { userId, fairId }: ReservationKey,
+  number: string,
+  now: Date,
+): Promise<void> {
+  await queryRows(
+    transaction,
+    `INSERT INTO reservations (user_id, fair_id, number, status, created_at)
+     VALUES ($1, $2, $3, 'reserved', $4) ON CONFLICT DO NOTHING`,
+    [userId, fairId, number, now],
+  );
+}
+
+export async function markReserved(
+  transaction: Transaction,
+  reservationId: string,
+  note: string | null,
+): Promise<void> {
+  await queryRow(
+    transaction,
+    `UPDATE reservations SET status = 'reserved', note = $2 WHERE id = $1 RETURNING id`,
+    [reservationId, note],
+  );
+}
+
+export async function markCancelled(
+  transaction: Transaction,
+  reservationId: string,
+): Promise<void> {
+  await queryRow(
+    transaction,
+    `UPDATE reservations SET status = 'cancelled' WHERE id = $1 RETURNING id`,
+    [reservationId],
+  );
+}
