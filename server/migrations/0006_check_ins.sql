@@ -7,6 +7,6 @@ CREATE TABLE check_in_actions (
   action text NOT NULL CHECK (action IN ('scan', 'manual', 'undo')),
   scan_id uuid,
   staff_id uuid NOT NULL REFERENCES users,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  UNIQUE (reservation_id, scan_id)
 );
-CREATE INDEX check_in_actions_reservation_id_index ON check_in_actions (reservation_id);

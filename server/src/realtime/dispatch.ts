@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import { queryRows } from '../db/query.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { PushRequest } from '../features/notifications/pushSender.ts';
@@ -8,28 +9,52 @@ export interface Updates {
   pushes?: PushRequest[];
 }
 
-/**
- * Publishes socket events and enqueues pushes, best effort: a failure is logged and not thrown.
- * Call it after the commit, because NOTIFY inside a transaction takes a global lock at commit.
- */
-export async function dispatchUpdates(
-  { pool, logger }: Dependencies,
-  { events = [], pushes = [] }: Updates,
-): Promise<void> {
+interface DispatchQueue {
+  pendingUpdates: Updates[];
+  /** Resolves when the latest batch, which takes all of `pendingUpdates`, has been published. */
+  lastBatch: Promise<void>;
+}
+
+const queuesByPool = new WeakMap<Pool, DispatchQueue>();
+
+async function publishBatch({ pool, logger }: Dependencies, batch: Updates[]): Promise<void> {
+  const payloads = batch.flatMap(({ events = [] }) => events.map((event) => JSON.stringify(event)));
+  const jobSpecs = batch.flatMap(({ pushes = [] }) =>
+    pushes.map((payload) => ({ identifier: 'send_push', payload, max_attempts: 1 })),
+  );
   try {
+    // NOTIFY holds a global lock until the commit returns, so the commit does not wait for the disk.
     await queryRows(
       pool,
-      `SELECT
-         (SELECT count(pg_notify($1, event)) FROM unnest($2::text[]) AS event),
-         (SELECT count(graphile_worker.add_job('send_push', push, max_attempts => 1))
-          FROM unnest($3::json[]) AS push)`,
-      [
-        EVENT_CHANNEL,
-        events.map((event) => JSON.stringify(event)),
-        pushes.map((push) => JSON.stringify(push)),
-      ],
+      `SELECT set_config('synchronous_commit', 'off', true),
+         (SELECT count(pg_notify($1, payload)) FROM json_array_elements_text($2) AS payload),
+         (SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+            SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $3)))
+          WHERE json_array_length($3) > 0)`,
+      [EVENT_CHANNEL, JSON.stringify(payloads), JSON.stringify(jobSpecs)],
     );
   } catch (err) {
     logger.error({ err }, 'Failed to dispatch events and pushes');
   }
+}
+
+/**
+ * Publishes socket events and enqueues pushes, best effort: a failure is logged and not thrown.
+ * Call it after the commit, because NOTIFY inside a transaction takes a global lock at commit.
+ *
+ * Calls that arrive while a statement is running share the next one. PostgreSQL delivers identical
+ * events of one statement once.
+ */
+export function dispatchUpdates(dependencies: Dependencies, updates: Updates): Promise<void> {
+  const { pool } = dependencies;
+  const queue = queuesByPool.get(pool) ?? { pendingUpdates: [], lastBatch: Promise.resolve() };
+  queuesByPool.set(pool, queue);
+
+  if (queue.pendingUpdates.length === 0) {
+    queue.lastBatch = queue.lastBatch.then(() =>
+      publishBatch(dependencies, queue.pendingUpdates.splice(0)),
+    );
+  }
+  queue.pendingUpdates.push(updates);
+  return queue.lastBatch;
 }

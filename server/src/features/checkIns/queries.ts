@@ -1,0 +1,101 @@
+import { queryOptionalRow, queryRows, type Database, type Transaction } from '../../db/query.ts';
+import type { FairFormat, FairStatus } from '../../enums.ts';
+import type { Attendee, CheckInAction } from './schemas.ts';
+
+export const ATTENDEE_COLUMNS = `reservations.id AS "reservationId", number, name,
+  name_kana AS "nameKana", note, reservations.status, checked_in_at AS "checkedInAt"`;
+
+export interface ScannedReservation {
+  attendee: Attendee;
+  userId: string;
+  fair: { id: string; format: FairFormat; date: string; venueName: string; status: FairStatus };
+  hasScanSucceeded: boolean;
+}
+
+export async function findActiveReservationId(
+  database: Database,
+  userId: string,
+  fairId: string,
+): Promise<string | undefined> {
+  const reservation = await queryOptionalRow<{ id: string }>(
+    database,
+    "SELECT id FROM reservations WHERE user_id = $1 AND fair_id = $2 AND status <> 'cancelled'",
+    [userId, fairId],
+  );
+  return reservation?.id;
+}
+
+/** Reads all that the check-in rules need, in one snapshot. A deleted account has no row. */
+export async function findScannedReservation(
+  database: Database,
+  reservationId: string,
+  scanId: string,
+): Promise<ScannedReservation | undefined> {
+  const row = await queryOptionalRow<Attendee & Omit<ScannedReservation, 'attendee'>>(
+    database,
+    `SELECT ${ATTENDEE_COLUMNS}, user_id AS "userId",
+       json_build_object('id', fairs.id, 'format', format, 'date', date, 'venueName', venue_name,
+         'status', fairs.status) AS fair,
+       EXISTS (SELECT FROM check_in_actions WHERE reservation_id = $1 AND scan_id = $2)
+         AS "hasScanSucceeded"
+     FROM reservations JOIN profiles USING (user_id) JOIN fairs ON fairs.id = fair_id
+     WHERE reservations.id = $1`,
+    [reservationId, scanId],
+  );
+  if (!row) return undefined;
+  const { userId, fair, hasScanSucceeded, ...attendee } = row;
+  return { attendee, userId, fair, hasScanSucceeded };
+}
+
+export interface CheckInRequest {
+  fairId: string;
+  reservationId: string;
+  action: Exclude<CheckInAction['action'], 'undo'>;
+  scanId: string;
+  staffId: string;
+}
+
+/** Locks and checks in the reservation. Returns false if it is no longer `reserved`. */
+export async function markCheckedIn(
+  transaction: Transaction,
+  { reservationId, action, scanId, staffId }: CheckInRequest,
+  now: Date,
+): Promise<boolean> {
+  const insertedRows = await queryRows(
+    transaction,
+    `WITH checked_in AS (
+       UPDATE reservations SET status = 'checked_in', checked_in_at = $5
+       WHERE id = $1 AND status = 'reserved' RETURNING id
+     )
+     INSERT INTO check_in_actions (reservation_id, action, scan_id, staff_id, created_at)
+     SELECT id, $2, $3, $4, $5 FROM checked_in RETURNING id`,
+    [reservationId, action, scanId, staffId, now],
+  );
+  return insertedRows.length > 0;
+}
+
+export async function lockReservation(
+  transaction: Transaction,
+  reservationId: string,
+): Promise<void> {
+  await queryRows(transaction, 'SELECT FROM reservations WHERE id = $1 FOR UPDATE', [
+    reservationId,
+  ]);
+}
+
+export async function markCheckInUndone(
+  transaction: Transaction,
+  reservationId: string,
+  staffId: string,
+  now: Date,
+): Promise<void> {
+  await queryRows(
+    transaction,
+    `WITH undone AS (
+       UPDATE reservations SET status = 'reserved', checked_in_at = NULL WHERE id = $1 RETURNING id
+     )
+     INSERT INTO check_in_actions (reservation_id, action, staff_id, created_at)
+     SELECT id, 'undo', $2, $3 FROM undone`,
+    [reservationId, staffId, now],
+  );
+}
