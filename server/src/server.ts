@@ -1,14 +1,25 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Dependencies } from './dependencies.ts';
 import { startSocketServer } from './realtime/socketServer.ts';
 
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+const HTTP_TIMEOUTS = {
+  headersTimeout: 10_000,
+  requestTimeout: 15_000,
+  connectionsCheckingInterval: 5_000,
+  // Longer than the usual 60 seconds of a proxy, so that the proxy closes an idle connection first.
+  keepAliveTimeout: 75_000,
+};
+
 type FetchHandler = Parameters<typeof getRequestListener>[0];
 
 export interface RunningServer {
   port: number;
+  /** Stops listening, closes the sockets and waits for the requests in flight. */
   close(): Promise<void>;
 }
 
@@ -19,7 +30,12 @@ export async function startServer(
   host?: string,
 ): Promise<RunningServer> {
   const handleRequest = getRequestListener(app.fetch);
-  const httpServer = createServer((request, response) => void handleRequest(request, response));
+  const openResponses = new Set<ServerResponse>();
+  const httpServer = createServer(HTTP_TIMEOUTS, (request, response) => {
+    openResponses.add(response);
+    response.once('close', () => openResponses.delete(response));
+    void handleRequest(request, response);
+  });
   const socketServer = await startSocketServer(dependencies, httpServer);
   httpServer.listen({ port: dependencies.config.PORT, host });
   await once(httpServer, 'listening');
@@ -28,8 +44,11 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     async close() {
       httpServer.close();
-      httpServer.closeAllConnections();
+      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await socketServer.close();
+      for (const response of openResponses) await once(response, 'close');
+      clearTimeout(timeout);
+      httpServer.closeAllConnections();
     },
   };
 }

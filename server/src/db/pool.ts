@@ -4,6 +4,21 @@ import type { Config } from '../config.ts';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+// SQLSTATE classes: connection exception, insufficient resources, and operator intervention,
+// which covers a shutdown and the statement timeout.
+const UNAVAILABLE_SQL_STATE = /^(08|53|57)/;
+const NETWORK_ERROR_CODE = /^(ECONN|EHOST|ENET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+// pg gives its own connection errors no code.
+const CONNECTION_ERROR_MESSAGE = /^Connection terminated|when trying to connect$|is not queryable$/;
+
+/** Tells whether `error` means that PostgreSQL is unreachable, restarting or overloaded. */
+export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {
+  const { code = '', message } = error;
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATE.test(code);
+  return NETWORK_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(message);
+}
 
 export function createPool(config: Config, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -15,6 +30,8 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
     types,
   });
 

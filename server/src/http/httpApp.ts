@@ -5,6 +5,7 @@ import type { Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
+import { isDatabaseUnavailable } from '../db/pool.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from './errors.ts';
 
@@ -68,7 +69,13 @@ export function createHttpApp({ clock, logger }: Dependencies): HttpApp {
     if (err instanceof HTTPException && err.status < 500) {
       return sendError(context, new ApiError('validation_failed', err.message));
     }
+    if (err === context.env.incoming.errored) {
+      return sendError(context, new ApiError('validation_failed', 'Request body was aborted'));
+    }
     logger.error({ err, requestId: context.var.requestId }, 'Request failed');
+    if (isDatabaseUnavailable(err)) {
+      return sendError(context, new ApiError('service_unavailable', 'Database is unavailable'));
+    }
     return sendError(context, new ApiError('internal_error', 'Internal server error'));
   });
 

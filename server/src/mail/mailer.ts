@@ -16,6 +16,7 @@ export interface Mailer {
 export function createSmtpMailer(config: Config): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
+    dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
