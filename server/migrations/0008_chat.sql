@@ -1,6 +1,7 @@
 -- Up Migration
 
--- alias identifies the seeker to the company until an interview exists.
+-- alias identifies the seeker to the company until an interview exists. last_message_at orders the
+-- list, so the creation and each interview also set it.
 CREATE TABLE conversations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
@@ -14,6 +15,7 @@ CREATE TABLE conversations (
   UNIQUE (user_id, company_id),
   UNIQUE (company_id, alias)
 );
+CREATE INDEX conversations_company_id_index ON conversations (company_id, last_message_at, id);
 
 -- sender_id becomes null when the sender deletes the account.
 CREATE TABLE messages (
@@ -29,6 +31,7 @@ CREATE TABLE messages (
   UNIQUE (conversation_id, sequence),
   UNIQUE (sender_id, client_id)
 );
+CREATE INDEX messages_unread_index ON messages (conversation_id, sender_role) WHERE read_at IS NULL;
 
 CREATE TABLE chat_reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

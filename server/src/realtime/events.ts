@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import type { MessageReadEvent } from '../features/chat/schemas.ts';
 
 const fairId = z.uuid();
 const conversationId = z.uuid();
@@ -19,6 +20,9 @@ export const ChangeEventSchema = z.discriminatedUnion('type', [
 /** What travels between processes. It holds ids only, because NOTIFY fails at 8,000 bytes. */
 export type BusEvent =
   | z.infer<typeof ChangeEventSchema>
+  | MessageReadEvent
+  // Makes each process load the message and send it to its sockets as `message.new`.
+  | { type: 'message.stored'; conversationId: string; messageId: string }
   // Makes each process verify the sessions of the audience's sockets and close the invalid ones.
   | { type: 'session.revoked' };
 

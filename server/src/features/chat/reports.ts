@@ -1,19 +1,41 @@
 import { queryOptionalRow, queryRows, type Database } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
+import { consumeRateLimit } from '../../http/rateLimit.ts';
+import { getConversationState, type Participant } from './participants.ts';
+import type { ChatRole } from './schemas.ts';
+
+const REPORT_LIMIT = { name: 'chat_report', maxCount: 10, windowSeconds: 60 * 60 };
 
 export interface ChatReport {
   id: string;
   conversationId: string;
   companyName: string;
   alias: string;
-  reporterRole: 'seeker' | 'recruiter';
+  reporterRole: ChatRole;
   /** Null after the reporter has deleted the account. */
   reporterEmail: string | null;
   reason: string | null;
   createdAt: Date;
   /** The conversation's last 50 messages at the time of the report, oldest first. */
-  messages: { senderRole: 'seeker' | 'recruiter'; body: string; sentAt: string }[];
+  messages: { senderRole: ChatRole; body: string; sentAt: string }[];
+}
+
+export async function createChatReport(
+  dependencies: Dependencies,
+  reporter: Participant,
+  conversationId: string,
+  reason: string | undefined,
+): Promise<void> {
+  const { pool, clock } = dependencies;
+  await getConversationState(pool, reporter, conversationId);
+  await consumeRateLimit(dependencies, REPORT_LIMIT, reporter.id);
+  await queryRows(
+    pool,
+    `INSERT INTO chat_reports (conversation_id, reporter_id, reporter_role, reason, created_at)
+     VALUES ($1, $2, $3, nullif($4, ''), $5)`,
+    [conversationId, reporter.id, reporter.role, reason, clock.now()],
+  );
 }
 
 /** Returns the unresolved reports, oldest first, for the back office. */
