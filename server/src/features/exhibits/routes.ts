@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
 import type { Dependencies } from '../../dependencies.ts';
 import { allowRoles } from '../../http/access.ts';
 import {
@@ -21,13 +22,16 @@ import {
 
 export function registerExhibitRoutes(app: HttpApp, dependencies: Dependencies): void {
   const { pool, clock } = dependencies;
+  const seekerAccess = allowRoles(dependencies, ['seeker']);
 
+  // This is the API's largest response, and it is often loaded over a venue's crowded network.
+  app.use('/fairs/:fairId/exhibits', compress());
   app.openapi(
     createRoute({
       method: 'get',
       path: '/fairs/{fairId}/exhibits',
       summary: 'List every visible exhibit of a fair, with its company and job postings',
-      ...allowRoles(dependencies, ['seeker']),
+      ...seekerAccess,
       request: { params: FairParamsSchema },
       responses: describeJsonResponse(createListSchema(ExhibitSchema)),
     }),
@@ -43,7 +47,7 @@ export function registerExhibitRoutes(app: HttpApp, dependencies: Dependencies):
       method: 'get',
       path: '/companies/{companyId}',
       summary: 'Get a company that has a visible exhibit or that the seeker has met',
-      ...allowRoles(dependencies, ['seeker']),
+      ...seekerAccess,
       request: { params: CompanyParamsSchema },
       responses: describeJsonResponse(CompanyDetailSchema),
     }),
@@ -59,7 +63,7 @@ export function registerExhibitRoutes(app: HttpApp, dependencies: Dependencies):
       method: 'get',
       path: '/me/saved-companies',
       summary: "List the seeker's saved companies with their private notes",
-      ...allowRoles(dependencies, ['seeker']),
+      ...seekerAccess,
       responses: describeJsonResponse(createListSchema(SavedCompanySchema)),
     }),
     async (context) => {
@@ -73,7 +77,7 @@ export function registerExhibitRoutes(app: HttpApp, dependencies: Dependencies):
       method: 'put',
       path: '/me/saved-companies/{companyId}',
       summary: 'Save a company, or change its private note',
-      ...allowRoles(dependencies, ['seeker']),
+      ...seekerAccess,
       request: { params: CompanyParamsSchema, body: describeJsonBody(SavedCompanyInputSchema) },
       responses: EMPTY_RESPONSE,
     }),
@@ -90,7 +94,7 @@ export function registerExhibitRoutes(app: HttpApp, dependencies: Dependencies):
       method: 'delete',
       path: '/me/saved-companies/{companyId}',
       summary: 'Remove a saved company and its note',
-      ...allowRoles(dependencies, ['seeker']),
+      ...seekerAccess,
       request: { params: CompanyParamsSchema },
       responses: EMPTY_RESPONSE,
     }),
