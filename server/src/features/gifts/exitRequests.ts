@@ -1,0 +1,85 @@
+import { queryOptionalRow, runTransaction, type Database } from '../../db/query.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { FairStatus } from '../../enums.ts';
+import { ApiError } from '../../http/errors.ts';
+import { issueQrToken, type QrToken } from '../../tokens/qrToken.ts';
+import { isFairActive } from '../fairs/activity.ts';
+import {
+  findExitRequest,
+  findLatestExitRequest,
+  lockReservation,
+  saveExitRequest,
+  type ExitRequestRow,
+  type ReservationKey,
+} from './exitQueries.ts';
+import type { ExitRequest, ExitState, GiftOptions } from './schemas.ts';
+import { findRedemptionOfExit } from './seekerQueries.ts';
+import { findSelectionRefusal, getGiftOptions } from './selection.ts';
+
+async function describeExitRequest(
+  database: Database,
+  { id, userId, brands, confirmedAt }: ExitRequestRow,
+  options: GiftOptions,
+): Promise<ExitRequest> {
+  if (confirmedAt) {
+    const redemption = (await findRedemptionOfExit(database, userId, id)) ?? null;
+    return { id, brands, confirmedAt, redemption, status: 'confirmed' };
+  }
+  const status = findSelectionRefusal(options, brands) ? 'outdated' : 'open';
+  return { id, brands, confirmedAt, redemption: null, status };
+}
+
+export function getExitState(
+  { pool, clock }: Dependencies,
+  key: ReservationKey,
+): Promise<ExitState> {
+  return runTransaction(pool, async (transaction) => {
+    // One snapshot: a confirmation between two statements would pair a request with the wrong balance.
+    await transaction.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    const fair = await queryOptionalRow<{ date: string; status: FairStatus }>(
+      transaction,
+      'SELECT date, status FROM fairs WHERE id = $1',
+      [key.fairId],
+    );
+    if (!fair) throw new ApiError('not_found', `Fair ${key.fairId} does not exist`);
+
+    const options = await getGiftOptions(transaction, key);
+    const request = await findLatestExitRequest(transaction, key);
+    return {
+      ...options,
+      canEarnPoints: isFairActive(fair, clock.now()),
+      request: request ? await describeExitRequest(transaction, request, options) : null,
+    };
+  });
+}
+
+export async function requestExit(
+  { pool, clock }: Dependencies,
+  key: ReservationKey,
+  brandIds: string[],
+): Promise<void> {
+  await runTransaction(pool, async (transaction) => {
+    await lockReservation(transaction, key);
+    const options = await getGiftOptions(transaction, key);
+    const refusal = findSelectionRefusal(options, brandIds);
+    if (refusal === 'not_checked_in') {
+      throw new ApiError(refusal, `The seeker has not checked in at fair ${key.fairId}`);
+    }
+    if (refusal === 'selection_outdated') {
+      throw new ApiError(refusal, `brands must hold ${options.giftUnitCount} active brand ids`);
+    }
+    await saveExitRequest(transaction, key, brandIds, clock.now());
+  });
+}
+
+export async function issueExitToken(
+  dependencies: Dependencies,
+  userId: string,
+  exitRequestId: string,
+): Promise<QrToken> {
+  const request = await findExitRequest(dependencies.pool, exitRequestId);
+  if (request?.userId !== userId || request.confirmedAt) {
+    throw new ApiError('not_found', `No unconfirmed exit request has id ${exitRequestId}`);
+  }
+  return issueQrToken(dependencies, 'exit', request.id);
+}
