@@ -6,6 +6,7 @@ export default defineConfig(
   { ignores: ['dist'] },
   javascript.configs.recommended,
   typescript.configs.strict,
+  { rules: { '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }] } },
   {
     files: ['src/**/*.ts'],
     ignores: ['**/*.test.ts'],

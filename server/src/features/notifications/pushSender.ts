@@ -1,14 +1,15 @@
-export type PushCategory = 'announcements' | 'publishing' | 'reminders' | 'messages' | 'points';
+import type { z } from '@hono/zod-openapi';
+import type { PushCategorySchema, PushData } from './schemas.ts';
 
-/** The payload of a `send_push` job. The job resolves its category and its text. */
-export type PushRequest =
-  | { kind: 'message_received'; userId: string; conversationId: string }
-  | { kind: 'points_changed'; userId: string; fairId: string };
+export type PushCategory = z.infer<typeof PushCategorySchema>;
+
+/** The payload of a `send_push` job. */
+export type PushRequest = PushData & { userId: string };
 
 export interface PushPayload {
   title: string;
   body: string;
-  data: Record<string, string>;
+  data: PushData;
 }
 
 export interface PushSender {
