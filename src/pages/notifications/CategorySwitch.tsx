@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { Switch } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { ListRow } from '../../components/ListRow';
+import { showToast } from '../../components/Toast';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useServices } from '../../services/services';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const CATEGORY_STYLES = {
+  announcements: { icon: 'calendar', tone: 'primary' },
+  publishing: { icon: 'buildings', tone: 'teal' },
+  reminders: { icon: 'alarm', tone: 'warning' },
+  messages: { icon: 'messages', tone: 'success' },
+  points: { icon: 'gift', tone: 'primary' },
+} as const;
+
+interface CategorySwitchProps {
+  category: Schemas['PushCategory'];
+  savedValue: boolean;
+}
+
+/** Shows the requested value while it is being saved, and the saved value again if that fails. */
+export function CategorySwitch({ category, savedValue }: CategorySwitchProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { api, queryClient } = useServices();
+  const getFailureMessage = useFailureMessage();
+  const { queryKey } = api.queryOptions('get', '/me/notification-preferences');
+  const update = api.useMutation('patch', '/me/notification-preferences', {
+    // Mutations of one scope run in sequence, so that the last tap wins.
+    scope: { id: 'notificationPreferences' },
+    onSuccess: (preferences) => queryClient.setQueryData(queryKey, preferences),
+    onError: (error) =>
+      showToast(
+        t('notifications.settings.saveFailed', { reason: getFailureMessage(error) }),
+        'error',
+      ),
+  });
+  const title = t(`notifications.categories.${category}.title`);
+
+  return (
+    <ListRow
+      {...CATEGORY_STYLES[category]}
+      title={title}
+      subtitle={t(`notifications.categories.${category}.description`)}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={update.isPending ? update.variables.body[category] : savedValue}
+          onValueChange={(value) => update.mutate({ body: { [category]: value } })}
+          trackColor={{ true: colors.primary, false: colors.border }}
+          thumbColor={colors.white}
+          hitSlop={8}
+        />
+      }
+    />
+  );
+}
