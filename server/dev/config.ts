@@ -16,5 +16,5 @@ const DEV_DEFAULTS = {
 };
 
 export function createDevConfig(overrides: Record<string, string | undefined>): Config {
-  return parseConfig({ ...DEV_DEFAULTS, ...overrides });
+  return parseConfig(overrides, DEV_DEFAULTS);
 }

@@ -18,7 +18,7 @@ function getServerUrl(): string {
   const fileValues: NodeJS.Dict<string> = existsSync(path)
     ? (parseEnv(readFileSync(path, 'utf8')) as NodeJS.Dict<string>)
     : {};
-  return process.env.DATABASE_URL ?? fileValues.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  return process.env.DATABASE_URL || fileValues.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
 export async function createTemporaryDatabase(template = 'template0'): Promise<TemporaryDatabase> {
