@@ -10,6 +10,7 @@ import { createChatServices } from './chat/chatServices';
 import { loadPreferences } from './preferences';
 import { loadServerClock } from './serverClock';
 import { loadSession } from './session';
+import { loadSessionRevoker } from './sessionRevoker';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -42,6 +43,7 @@ export async function createServices(device: Device, apiUrl: string) {
     preferences,
     serverClock,
     session,
+    sessionRevoker: await loadSessionRevoker(device, apiUrl),
     i18n,
     chat: await createChatServices({ device, apiUrl, http, queryClient, session, serverClock }),
   };
