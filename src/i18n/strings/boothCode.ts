@@ -1,5 +1,67 @@
 import type { Translation } from '../translation';
 
-export const en = {};
+export const en = {
+  cardTitle: 'Show this to visitors',
+  cardSubtitle: 'A new code every 5 minutes',
+  booth: 'Booth {{boothNo}}',
+  offline: "You're offline. A connection is needed to renew the code.",
+  expired: "Reconnect to get a new one, or show the code on a colleague's phone.",
+  noScans: 'No profiles yet today',
+  noScansHint: 'Each scan appears here as it happens',
+  todayCount_one: '{{count}} profile today',
+  todayCount_other: '{{count}} profiles today',
+  justReceived: 'New profile just received',
+  latestScan: 'Latest received at {{time}}',
+  unpublished: {
+    title: "Your booth isn't published yet",
+    message:
+      "Visitors can't send you their profiles until the organizer publishes it. Please ask the venue staff.",
+  },
+  closed: {
+    title: 'This fair has ended',
+    message: 'Your candidates and chats stay available.',
+  },
+  cancelled: {
+    title: 'This fair was cancelled',
+    message: 'Please contact the organizer with any questions.',
+  },
+  noFair: {
+    title: 'No fair today',
+    message: 'Your booth code appears here on the day of a fair at which you exhibit.',
+    viewCandidates: 'View past candidates',
+    upcoming: 'Your next fairs',
+  },
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  cardTitle: '来場者に提示',
+  cardSubtitle: '5分ごとに更新されます',
+  booth: 'ブース {{boothNo}}',
+  offline: 'オフラインです。コードの更新には通信が必要です。',
+  expired: '通信を回復するか、他の担当者の端末でコードを表示してください。',
+  noScans: '本日の受信はまだありません',
+  noScansHint: 'スキャンされるとすぐに表示されます',
+  todayCount_one: '本日 {{count}}名',
+  todayCount_other: '本日 {{count}}名',
+  justReceived: 'プロフィールが届きました',
+  latestScan: '最新の受信 {{time}}',
+  unpublished: {
+    title: 'ブースが未公開です',
+    message:
+      '主催者が公開するまで、プロフィールを受け取れません。会場スタッフにお問い合わせください。',
+  },
+  closed: {
+    title: 'このフェアは終了しました',
+    message: '候補者とチャットは引き続きご覧いただけます。',
+  },
+  cancelled: {
+    title: 'このフェアは中止になりました',
+    message: 'ご不明な点は主催者にお問い合わせください。',
+  },
+  noFair: {
+    title: '本日の出展はありません',
+    message: '出展するフェアの当日に、ここにブースコードが表示されます。',
+    viewCandidates: 'これまでの候補者を見る',
+    upcoming: '今後の出展',
+  },
+};

@@ -1,6 +1,9 @@
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { useState } from 'react';
+import type { Schemas } from '../../api/types';
+import { BoothScanner } from './BoothScanner';
+import { ChatUnlocked } from './ChatUnlocked';
 
 export function BoothScannerScreen() {
-  return <Screen header={<ScreenHeader title="BoothScanner" leading="account" />}>{null}</Screen>;
+  const [receipt, setReceipt] = useState<Schemas['InterviewReceipt']>();
+  return receipt ? <ChatUnlocked receipt={receipt} /> : <BoothScanner onUnlock={setReceipt} />;
 }

@@ -1,6 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { FairSwitcher } from '../../components/FairSwitcher';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useToday } from '../../hooks/useServerTime';
+import { useUser } from '../../hooks/useUser';
+import { useFormat } from '../../i18n/useFormat';
+import { useCompanyExhibits } from '../boothCode/useCompanyExhibits';
+import { CandidateList } from './CandidateList';
+import { NoCandidates } from './NoCandidates';
+
+type Exhibit = Schemas['CompanyExhibit'];
+
+/** `exhibits` are newest first. Of the latest date's exhibits, one with candidates is preferred. */
+function selectExhibit(exhibits: Exhibit[], selectedFairId?: string): Exhibit | undefined {
+  const latestDate = exhibits[0]?.fair.date;
+  return (
+    exhibits.find(({ fair }) => fair.id === selectedFairId) ??
+    exhibits.find(({ fair, candidateCount }) => fair.date === latestDate && candidateCount > 0) ??
+    exhibits[0]
+  );
+}
 
 export function CandidatesScreen() {
-  return <Screen header={<ScreenHeader title="Candidates" leading="account" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const { formatFairLabel, formatNumber } = useFormat();
+  const { companyName } = useUser();
+  const today = useToday();
+  const query = useCompanyExhibits();
+  const [selectedFairId, setSelectedFairId] = useState<string>();
+  const exhibits = (query.data ?? [])
+    .filter(({ fair }) => fair.date <= today)
+    .sort((first, second) => second.fair.date.localeCompare(first.fair.date));
+  const exhibit = selectExhibit(exhibits, selectedFairId);
+
+  function formatSubtitle({ fair, candidateCount }: Exhibit): string {
+    if (fair.date !== today) return formatFairLabel(fair, 'withYear');
+    return t('candidates.todaySubtitle', {
+      format: t(`enums.fairFormat.${fair.format}`),
+      candidateCount: formatNumber(candidateCount),
+    });
+  }
+
+  const subtitle = exhibit ? (
+    <FairSwitcher
+      fairs={exhibits.map(({ fair }) => fair)}
+      selectedFairId={exhibit.fair.id}
+      label={formatSubtitle(exhibit)}
+      onSelect={setSelectedFairId}
+    />
+  ) : (
+    companyName
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('common.tabs.candidates')} subtitle={subtitle} leading="account" />
+      }
+    >
+      <QueryView query={query}>
+        {() =>
+          exhibit && exhibit.candidateCount > 0 ? (
+            <CandidateList key={exhibit.fair.id} fairId={exhibit.fair.id} />
+          ) : (
+            <ScrollContent onRefresh={query.refetch}>
+              <NoCandidates isFairToday={exhibit?.fair.date === today} />
+            </ScrollContent>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

@@ -23,19 +23,17 @@ const BoothSchema = z
   .openapi('Booth');
 export type Booth = z.infer<typeof BoothSchema>;
 
-const BoothScanRefusalSchema = z
-  .union([
-    z.object({
-      result: z.enum(['invalid_code', 'code_expired', 'exhibit_not_visible', 'fair_not_active']),
-    }),
-    z.object({ result: z.literal('token_purpose_mismatch'), purpose: TokenPurposeSchema }),
-    z.object({
-      result: z.enum(['not_checked_in', 'fair_mismatch']),
-      booth: BoothSchema,
-      hasReservation: z.boolean(),
-    }),
-  ])
-  .openapi('BoothScanRefusal');
+const BoothScanRefusalSchema = z.union([
+  z.object({
+    result: z.enum(['invalid_code', 'code_expired', 'exhibit_not_visible', 'fair_not_active']),
+  }),
+  z.object({ result: z.literal('token_purpose_mismatch'), purpose: TokenPurposeSchema }),
+  z.object({
+    result: z.enum(['not_checked_in', 'fair_mismatch']),
+    booth: BoothSchema,
+    hasReservation: z.boolean(),
+  }),
+]);
 export type BoothScanRefusal = z.infer<typeof BoothScanRefusalSchema>;
 
 const InterviewConsentSchema = z
