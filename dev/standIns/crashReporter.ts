@@ -1,5 +1,4 @@
-import type { CrashReporter } from '../../src/device/crashReporter';
-
-export function createCrashReporterStandIn(): CrashReporter {
-  return {};
+export function createCrashReporterStandIn() {
+  const capturedErrors: unknown[] = [];
+  return { capturedErrors, captureError: (error: unknown) => void capturedErrors.push(error) };
 }
