@@ -15,7 +15,8 @@ const ERASURE_STATEMENTS = [
   'DELETE FROM passkeys WHERE user_id = $1',
   'DELETE FROM sessions WHERE user_id = $1',
   'UPDATE reservations SET note = NULL WHERE user_id = $1',
-  'UPDATE interviews SET profile_snapshot = NULL, recruiter_note = NULL WHERE user_id = $1',
+  `UPDATE interviews SET profile_snapshot = NULL, search_key = NULL, recruiter_note = NULL
+   WHERE user_id = $1`,
   'UPDATE messages SET sender_id = NULL WHERE sender_id = $1',
   // A recruiter's reason can name the seeker too.
   `UPDATE chat_reports SET reason = NULL, reporter_id = nullif(reporter_id, $1)
