@@ -1,5 +1,12 @@
-import type { Calendar } from '../../src/device/calendar';
+import type { CalendarEvent, CalendarResult } from '../../src/device/calendar';
 
-export function createCalendarStandIn(): Calendar {
-  return {};
+export function createCalendarStandIn() {
+  const events: CalendarEvent[] = [];
+  return {
+    events,
+    async addEvent(event: CalendarEvent): Promise<CalendarResult> {
+      events.push(event);
+      return 'saved';
+    },
+  };
 }

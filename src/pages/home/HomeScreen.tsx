@@ -1,6 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { invalidateByEvents } from '../../api/queryClient';
+import type { Schemas } from '../../api/types';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionTitle } from '../../components/SectionTitle';
+import { SkeletonRows, SkeletonShape } from '../../components/Skeleton';
+import { selectFair, useFairs } from '../../hooks/useFairs';
+import { useToday } from '../../hooks/useServerTime';
+import { useUserName } from '../../hooks/useUser';
+import { useServices } from '../../services/services';
+import { VisitList } from '../exhibitors/VisitList';
+import { FairStatusBanner } from '../fairs/FairStatusBanner';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { NotificationOffer } from '../notifications/NotificationOffer';
+import { FairCard } from './FairCard';
+import { FairTiles } from './FairTiles';
+import { FeaturedFair } from './FeaturedFair';
+import { HomeSubtitle } from './HomeSubtitle';
+import { isNearestOfFormat } from './nearestFairs';
+
+type Fair = Schemas['Fair'];
+
+// The longest name that fits the header's large title, counting a wide character twice.
+const MAX_TITLE_WIDTH = 16;
+
+function isLongName(name: string): boolean {
+  return name.replace(/[^ -ɏ]/g, '__').length > MAX_TITLE_WIDTH;
+}
+
+function HomeSkeleton() {
+  return (
+    <>
+      <SkeletonShape className="h-[236px] rounded-card" />
+      <View className="flex-row gap-3">
+        <SkeletonShape className="h-[124px] flex-1 rounded-card" />
+        <SkeletonShape className="h-[124px] flex-1 rounded-card" />
+      </View>
+      <SkeletonRows count={2} />
+    </>
+  );
+}
+
+function HomeContent({ fairs, featuredFair }: { fairs: Fair[]; featuredFair: Fair | undefined }) {
+  const { t } = useTranslation();
+  const { queryClient } = useServices();
+  const today = useToday();
+  const nextFairs = fairs.filter((fair) => fair !== featuredFair);
+
+  return (
+    <ScrollContent
+      onRefresh={() => invalidateByEvents(queryClient, ['fairs.changed', 'exhibits.changed'])}
+    >
+      {fairs.length === 0 && (
+        <EmptyState icon="calendar" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+      )}
+      {featuredFair && (
+        <>
+          <FairStatusBanner fair={featuredFair} />
+          <FeaturedFair fair={featuredFair} isNearest={isNearestOfFormat(featuredFair, fairs)} />
+          <FairTiles fair={featuredFair} />
+          {featuredFair.date === today && <VisitList fairId={featuredFair.id} />}
+        </>
+      )}
+      {fairs.some(({ reservation }) => reservation?.status === 'reserved') && <NotificationOffer />}
+      {nextFairs.length > 0 && <SectionTitle title={t('home.nextFairs')} />}
+      {nextFairs.map((fair) => (
+        <FairCard key={fair.id} fair={fair} isNearest={isNearestOfFormat(fair, fairs)} />
+      ))}
+    </ScrollContent>
+  );
+}
 
 export function HomeScreen() {
-  return <Screen header={<ScreenHeader title="Home" leading="account" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const name = useUserName();
+  const today = useToday();
+  const fairsQuery = useFairs();
+  const [selectedFairId, setSelectedFairId] = useState<string>();
+  // A cached list can contain fairs whose date has passed since it was loaded.
+  const fairs = (fairsQuery.data ?? []).filter(({ date }) => date >= today);
+  const featuredFair = selectFair(fairs, selectedFairId);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={name}
+          isCompact={isLongName(name)}
+          subtitle={
+            featuredFair ? (
+              <HomeSubtitle fair={featuredFair} fairs={fairs} onSelect={setSelectedFairId} />
+            ) : (
+              t('home.welcome')
+            )
+          }
+          leading="account"
+          trailing={<NotificationBell />}
+        />
+      }
+    >
+      <QueryView query={fairsQuery} skeleton={<HomeSkeleton />}>
+        {() => <HomeContent fairs={fairs} featuredFair={featuredFair} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { TouchableCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../i18n/useFormat';
+import { FAIR_FORMAT_TONES, TONES } from '../../theme/tokens';
+import { FairBadges } from '../fairs/FairBadges';
+
+export function FairCard({ fair, isNearest }: { fair: Schemas['Fair']; isNearest: boolean }) {
+  const { t } = useTranslation();
+  const { formatDate, formatHours } = useFormat();
+  const navigation = useAppNavigation();
+  const isCancelled = fair.status === 'cancelled';
+  const { color, tintClassName } = TONES[isCancelled ? 'neutral' : FAIR_FORMAT_TONES[fair.format]];
+
+  return (
+    <TouchableCard
+      accessibilityHint={t('home.openFairHint')}
+      onPress={() => navigation.navigate('FairDetail', { fairId: fair.id })}
+      className="flex-row items-center gap-3"
+    >
+      <View className={`min-w-[52px] items-center rounded-chip px-1.5 py-2 ${tintClassName}`}>
+        <Text variant="badge" color={color}>
+          {formatDate(fair.date, 'month').toUpperCase()}
+        </Text>
+        <Text variant="heading" color={color} className={isCancelled ? 'line-through' : ''}>
+          {formatDate(fair.date, 'day')}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <View className="mb-1 flex-row flex-wrap gap-1.5">
+          <FairBadges fair={fair} />
+        </View>
+        <Text variant="label" color={isCancelled ? 'secondary' : 'foreground'}>
+          {fair.venueName}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
+          <Text variant="caption" color="secondary">
+            {`${formatDate(fair.date, 'weekday')} · ${formatHours(fair)}`}
+          </Text>
+          {isNearest && (
+            <View className="flex-row items-center gap-1">
+              <Icon name="star" size={13} color={color} isFilled />
+              <Text variant="captionBold" color={color}>
+                {t('home.nearest')}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+      <Icon name="chevronRight" size={16} color="secondary" />
+    </TouchableCard>
+  );
+}
