@@ -1,3 +1,5 @@
+import { useConversationCounts } from './useConversations';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useConversationCounts().data?.unreadCount ?? 0;
 }

@@ -3,6 +3,10 @@ import type { HttpClient } from '../../api/httpClient';
 import type { Device } from '../../device/device';
 import type { ServerClock } from '../serverClock';
 import type { Session } from '../session';
+import { createStore, type Store } from '../store';
+import { startConnection } from './connection';
+import { createDrafts, type Drafts } from './drafts';
+import { createOutbox, type Outbox } from './outbox';
 
 export interface ChatDependencies {
   device: Device;
@@ -13,7 +17,14 @@ export interface ChatDependencies {
   serverClock: ServerClock;
 }
 
+interface LocalData {
+  outbox: Outbox;
+  drafts: Drafts;
+}
+
 export interface ChatServices {
+  isConnected: Pick<Store<boolean>, 'getValue' | 'subscribe'>;
+  getLocalData(userId: string): LocalData;
   /** Opens the socket and the outbox of `userId`, and returns the function that closes them. */
   connect(userId: string): () => void;
   countUnsentMessages(userId: string): Promise<number>;
@@ -21,10 +32,35 @@ export interface ChatServices {
   deleteLocalData(userId: string): Promise<void>;
 }
 
-export const createChatServices: (
-  dependencies: ChatDependencies,
-) => Promise<ChatServices> = async () => ({
-  connect: () => () => {},
-  countUnsentMessages: async () => 0,
-  deleteLocalData: async () => {},
-});
+export async function createChatServices(dependencies: ChatDependencies): Promise<ChatServices> {
+  const { device, session, serverClock } = dependencies;
+  const isConnected = createStore(false);
+  const localDataByUserId = new Map<string, LocalData>();
+
+  function getLocalData(userId: string): LocalData {
+    const localData = localDataByUserId.get(userId) ?? {
+      outbox: createOutbox(device.outboxStore, userId, serverClock),
+      drafts: createDrafts(device.outboxStore, userId),
+    };
+    localDataByUserId.set(userId, localData);
+    return localData;
+  }
+
+  return {
+    isConnected,
+    getLocalData,
+    connect(userId) {
+      const token = session.token.getValue();
+      if (!token) return () => {};
+      const { outbox } = getLocalData(userId);
+      return startConnection(dependencies, { token, outbox, isConnected });
+    },
+    countUnsentMessages: async (userId) => (await device.outboxStore.listMessages(userId)).length,
+    async deleteLocalData(userId) {
+      const { outbox, drafts } = getLocalData(userId);
+      await device.outboxStore.deleteUserData(userId);
+      outbox.messages.setValue([]);
+      drafts.texts.setValue({});
+    },
+  };
+}
