@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createErrorResponse } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
@@ -13,7 +13,8 @@ const ORGANIZER = {
 };
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openAccount(user, routes) {
@@ -82,7 +83,9 @@ describe('sign-out', () => {
   });
 
   test('completes while the server fails', async () => {
-    await openAccount(STAFF, { 'DELETE /auth/session': createErrorResponse(500, 'internal_error') });
+    await openAccount(STAFF, {
+      'DELETE /auth/session': createErrorResponse(500, 'internal_error'),
+    });
 
     await pressButton('Sign out');
     await pressButton('Yes, sign out');

@@ -47,7 +47,10 @@ async function createActiveSeeker(server: TestServer) {
   const { token } = (await recruiter.api.get(`/fairs/${fair.id}/booth-token`)).body;
   const { conversationId } = (await seeker.api.post('/interviews', { token })).body;
   const [candidate] = (await recruiter.api.get(`/fairs/${fair.id}/candidates`)).body.items;
-  await recruiter.api.put(`/candidates/${candidate.interviewId}/note`, { note: NAME });
+  await recruiter.api.put(`/candidates/${candidate.interviewId}/note`, {
+    note: NAME,
+    previousNote: '',
+  });
   await createMessage(server, seeker, conversationId, `I am ${NAME}`);
   await seeker.api.post(`/conversations/${conversationId}/reports`, { reason: NAME });
   await recruiter.api.post(`/conversations/${conversationId}/reports`, { reason: NAME });
@@ -101,11 +104,14 @@ test("leaves the user's id only in the records that are kept", async ({ server }
 
 test('delivers none of the queued pushes and mail to a deleted seeker', async ({ server }) => {
   const seeker = await createActiveSeeker(server);
-  const mailCount = server.mailbox.listMails(EMAIL).length;
+  const countDeliveries = () => ({
+    pushCount: server.pushSender.sent.filter(({ userId }) => userId === seeker.id).length,
+    mailCount: server.mailbox.listMails(EMAIL).length,
+  });
+  const countsBeforeDeletion = countDeliveries();
 
   await seeker.api.delete('/me');
   await server.runJobs();
 
-  expect(server.pushSender.sent.filter(({ userId }) => userId === seeker.id)).toEqual([]);
-  expect(server.mailbox.listMails(EMAIL)).toHaveLength(mailCount);
+  expect(countDeliveries()).toEqual(countsBeforeDeletion);
 });
