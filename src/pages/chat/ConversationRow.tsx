@@ -4,9 +4,9 @@ import type { Schemas } from '../../api/types';
 import { Badge, CountBadge, type BadgeProps } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import { CounterpartAvatar } from './CounterpartAvatar';
+import { useChatRole } from './useChatRole';
 import { useCounterpartName } from './useCounterpartName';
 import { useDraftText, useUnsentMessages } from './useLocalChatData';
 
@@ -14,7 +14,7 @@ type Conversation = Schemas['Conversation'];
 
 function usePreview({ id, lastMessage, origin }: Conversation): string {
   const { t } = useTranslation();
-  const role = useUser().role === 'seeker' ? 'seeker' : 'recruiter';
+  const role = useChatRole();
   const draft = useDraftText(id).trim();
   const lastUnsentMessage = useUnsentMessages(id).at(-1);
 
@@ -29,7 +29,7 @@ function usePreview({ id, lastMessage, origin }: Conversation): string {
 
 function useStatusBadge({ id, isLocked, needsReply }: Conversation): BadgeProps | undefined {
   const { t } = useTranslation();
-  const isSeeker = useUser().role === 'seeker';
+  const isSeeker = useChatRole() === 'seeker';
   const unsentMessages = useUnsentMessages(id);
 
   if (unsentMessages.some(({ refusalCode }) => refusalCode !== null)) {

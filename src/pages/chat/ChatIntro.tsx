@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useChatRole } from './useChatRole';
+import { useDraftText, useLocalChatData } from './useLocalChatData';
+
+interface Props {
+  conversation: Schemas['Conversation'];
+}
+
+/** Explains what the company sees of a seeker who has not sent a profile. */
+export function PrivacyCard({ conversation: { alias, companyName } }: Props) {
+  const { t } = useTranslation();
+  const role = useChatRole();
+  return (
+    <Card className="mx-5 mb-3 flex-row gap-3">
+      <IconTile icon="shield" tone="teal" />
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{t(`chat.intro.${role}Title`)}</Text>
+        <Text variant="caption" color="secondary">
+          {t(`chat.intro.${role}Message`, { alias, companyName })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+/** Openings that fill an empty draft. */
+export function Suggestions({ conversation: { id, origin } }: Props) {
+  const { t } = useTranslation();
+  const { drafts } = useLocalChatData();
+  const hasDraft = useDraftText(id) !== '';
+  if (hasDraft) return null;
+
+  const suggestions = t(`chat.intro.suggestions.${origin}`, { returnObjects: true });
+  return (
+    <View className="items-end gap-2 px-5 pb-2 pt-3">
+      <Text variant="captionBold" color="secondary" className="px-2">
+        {t('chat.intro.suggestionsTitle')}
+      </Text>
+      {Object.values(suggestions).map((suggestion) => (
+        <Touchable
+          key={suggestion}
+          onPress={() => drafts.setText(id, suggestion)}
+          containerClassName="max-w-full"
+          className="min-h-[44px] justify-center rounded-[20px] border border-primary bg-surface px-3.5 py-2"
+        >
+          <Text variant="captionBold" color="primary">
+            {suggestion}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
