@@ -13,3 +13,12 @@ export function getGiftProgress(balance: number) {
     missingInterviewCount: Math.ceil(missingPoints / INTERVIEW_POINTS),
   };
 }
+
+/** Groups one brand per unit into one row per brand, in order of first appearance. */
+export function countUnitsByBrand<Brand extends { id: string }>(brands: Brand[]) {
+  const distinctBrands = new Map(brands.map((brand) => [brand.id, brand]));
+  return [...distinctBrands.values()].map((brand) => ({
+    brand,
+    unitCount: brands.filter(({ id }) => id === brand.id).length,
+  }));
+}

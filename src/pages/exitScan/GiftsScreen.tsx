@@ -1,6 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { invalidateByEvents } from '../../api/queryClient';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FairSwitcher } from '../../components/FairSwitcher';
+import { List } from '../../components/List';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useToday } from '../../hooks/useServerTime';
+import { useFormat } from '../../i18n/useFormat';
+import { useServices } from '../../services/services';
+import { useReceptionFair } from '../reception/useReceptionFair';
+import { GiftTotals } from './GiftTotals';
+import { PendingRedemptionCard } from './PendingRedemptionCard';
+import { usePendingRedemptionCount } from './usePendingRedemptionCount';
+import { usePendingRedemptions, useRedemptionRetry } from './usePendingRedemptions';
 
 export function GiftsScreen() {
-  return <Screen header={<ScreenHeader title="Gifts" leading="account" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const { queryClient } = useServices();
+  const { formatFairLabel, formatNumber } = useFormat();
+  const { fairs, fair, selectFairId } = useReceptionFair();
+  const today = useToday();
+  const query = usePendingRedemptions();
+  const pendingCount = usePendingRedemptionCount();
+  const retry = useRedemptionRetry();
+  const exits = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const retryingIds = retry.isPending ? retry.variables.map(({ id }) => id) : [];
+  const deliverableExits = exits.filter(({ name }) => name !== null);
+
+  const switcher = fair && (
+    <FairSwitcher
+      fairs={fairs}
+      selectedFairId={fair.id}
+      label={formatFairLabel(fair)}
+      onSelect={selectFairId}
+    />
+  );
+  const listHeader = (
+    <View className="gap-3 pb-3">
+      <SectionTitle title={t('exitScan.gifts.pending')} detail={formatNumber(pendingCount)} />
+      {deliverableExits.length > 1 && (
+        <Button
+          isCompact
+          variant="surface"
+          icon="refresh"
+          label={t('exitScan.gifts.retryAll', { count: deliverableExits.length })}
+          isBusy={retryingIds.length > 1}
+          onPress={() => retry.mutate(deliverableExits)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader leading="account" title={t('exitScan.gifts.title')} subtitle={switcher} />
+      }
+    >
+      <QueryView query={query}>
+        {() => (
+          <List
+            data={exits}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <PendingRedemptionCard
+                exit={item}
+                today={today}
+                isRetrying={retryingIds.includes(item.id)}
+                onRetry={() => retry.mutate([item])}
+              />
+            )}
+            ListHeaderComponent={listHeader}
+            ListEmptyComponent={
+              <EmptyState
+                icon="check"
+                tone="success"
+                title={t('exitScan.gifts.emptyTitle')}
+                message={t('exitScan.gifts.emptyMessage')}
+              />
+            }
+            ListFooterComponent={fair && <GiftTotals fairId={fair.id} />}
+            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+            onRefresh={() => invalidateByEvents(queryClient, ['exit.changed'])}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

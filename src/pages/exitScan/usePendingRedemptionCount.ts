@@ -1,3 +1,5 @@
+import { usePendingRedemptions } from './usePendingRedemptions';
+
 export function usePendingRedemptionCount(): number {
-  return 0;
+  return usePendingRedemptions().data?.pages[0]?.totalCount ?? 0;
 }

@@ -16,7 +16,9 @@ import { test } from '../../../test/test.ts';
 test('offers the active brands only', async ({ server }) => {
   const scenario = await createExitScenario(server, 500);
   const inactiveBrand = await createGiftBrand(server, 'Nagara Card');
-  await server.pool.query('UPDATE gift_brands SET active = false WHERE id = $1', [inactiveBrand.id]);
+  await server.pool.query('UPDATE gift_brands SET active = false WHERE id = $1', [
+    inactiveBrand.id,
+  ]);
 
   expect((await getExitState(scenario)).activeBrands).toEqual([scenario.brand]);
 });

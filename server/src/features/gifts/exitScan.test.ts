@@ -14,6 +14,7 @@ import {
 } from '../../../test/fixtures/gifts.ts';
 import { test } from '../../../test/test.ts';
 import { issueQrToken } from '../../tokens/qrToken.ts';
+import { changeFairStatus } from '../fairs/lifecycle.ts';
 
 test('previews the name, units and chosen gifts without a debit', async ({ server }) => {
   const scenario = await createExitScenario(server, 1100);
@@ -59,7 +60,9 @@ test('lets a seeker who returns earn points and exit again', async ({ server }) 
   expect(await getRedemptions(scenario)).toMatchObject([{ units: 1 }, { units: 1 }]);
 });
 
-test('gives one debit and one set of codes for twenty simultaneous requests', async ({ server }) => {
+test('gives one debit and one set of codes for twenty simultaneous requests', async ({
+  server,
+}) => {
   const scenario = await createExitScenario(server, 1100);
   const token = await requestExitToken(scenario);
 
@@ -110,13 +113,16 @@ test('previews a used token as already used, with its redemption', async ({ serv
 test.for([
   [600, 'ok'],
   [601, 'code_expired'],
-] as const)('answers a token that is %i seconds old with %s', async ([seconds, result], { server }) => {
-  const scenario = await createExitScenario(server, 500);
-  const token = await requestExitToken(scenario);
-  server.clock.advanceSeconds(seconds);
+] as const)(
+  'answers a token that is %i seconds old with %s',
+  async ([seconds, result], { server }) => {
+    const scenario = await createExitScenario(server, 500);
+    const token = await requestExitToken(scenario);
+    server.clock.advanceSeconds(seconds);
 
-  expect((await issueGifts(scenario, token)).result).toBe(result);
-});
+    expect((await issueGifts(scenario, token)).result).toBe(result);
+  },
+);
 
 test('names the purpose of another kind of token', async ({ server }) => {
   const scenario = await createExitScenario(server, 500);
@@ -179,4 +185,36 @@ test('publishes the exit to the seeker and to staff', async ({ server }) => {
     { audiences: [user, 'staff'], event: { type: 'exit.changed', fairId } },
     { audiences: [user], event: { type: 'points.changed', fairId } },
   ]);
+});
+
+test.for(['closed', 'cancelled'] as const)(
+  'redeems the whole units of a past fair that is %s',
+  async (status, { server }) => {
+    const scenario = await createExitScenario(server, 700);
+    await changeFairStatus(server, scenario.fair.id, status);
+    server.clock.setJapanTime('2027-02-20', '12:00');
+
+    await exitFair(scenario);
+
+    expect(await getRedemptions(scenario)).toMatchObject([{ status: 'issued', units: 1 }]);
+    expect((await getPoints(scenario)).balance).toBe(0);
+  },
+);
+
+test('rejects the token of a check-in that was undone', async ({ server }) => {
+  const scenario = await createExitScenario(server, 300);
+  const { staff, fair, reservation } = scenario;
+  const token = await requestExitToken(scenario);
+  await staff.api.delete(`/fairs/${fair.id}/attendees/${reservation.id}/check-in`);
+
+  expect(await issueGifts(scenario, token)).toEqual({ result: 'not_checked_in' });
+});
+
+test('issues nothing for the token of a deleted account', async ({ server }) => {
+  const scenario = await createExitScenario(server, 500);
+  const token = await requestExitToken(scenario);
+  await scenario.seeker.api.delete('/me');
+
+  expect((await issueGifts(scenario, token)).result).not.toBe('ok');
+  expect(server.giftProvider.codesByRedemptionId.size).toBe(0);
 });

@@ -50,15 +50,18 @@ export async function confirmExit(
   scannedText: string,
   confirmation: Confirmation,
 ): Promise<ExitResult> {
-  const outcome = await runTransaction<ExitResult | RecordedExit>(dependencies.pool, async (transaction) => {
-    const request = await validateScan(dependencies, transaction, scannedText);
-    if ('result' in request) return request;
-    if (request.idempotencyKey === confirmation.idempotencyKey) return { request, isRetry: true };
-    if (request.confirmedAt) {
-      return { result: 'already_used', exit: await getStaffExit(transaction, request.id) };
-    }
-    await recordExit(transaction, request, confirmation, dependencies.clock.now());
-    return { request, isRetry: false };
-  });
+  const outcome = await runTransaction<ExitResult | RecordedExit>(
+    dependencies.pool,
+    async (transaction) => {
+      const request = await validateScan(dependencies, transaction, scannedText);
+      if ('result' in request) return request;
+      if (request.idempotencyKey === confirmation.idempotencyKey) return { request, isRetry: true };
+      if (request.confirmedAt) {
+        return { result: 'already_used', exit: await getStaffExit(transaction, request.id) };
+      }
+      await recordExit(transaction, request, confirmation, dependencies.clock.now());
+      return { request, isRetry: false };
+    },
+  );
   return 'result' in outcome ? outcome : completeExit(dependencies, outcome);
 }

@@ -75,7 +75,9 @@ test('does not call the provider for a retry of an issued redemption', async ({ 
   expect(issueSpy).not.toHaveBeenCalled();
 });
 
-test('ends with one set of codes when the provider issues and then times out', async ({ server }) => {
+test('ends with one set of codes when the provider issues and then times out', async ({
+  server,
+}) => {
   const scenario = await createExitScenario(server, 1100);
   const provider = server.giftProvider;
   const issueCodes = provider.issue.bind(provider);

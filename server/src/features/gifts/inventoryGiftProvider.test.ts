@@ -82,14 +82,18 @@ test('gives each code to one of several simultaneous redemptions', async ({ serv
 });
 
 test('refuses to cancel a redemption that holds codes', async ({ server }) => {
-  const allocation = await createAllocation(server, [await createStockedBrand(server, 'A', ['A-1'])]);
+  const allocation = await createAllocation(server, [
+    await createStockedBrand(server, 'A', ['A-1']),
+  ]);
   await allocation.issue();
 
   expect(await allocation.cancel()).toBe(false);
 });
 
 test('allocates nothing to a cancelled redemption', async ({ server }) => {
-  const allocation = await createAllocation(server, [await createStockedBrand(server, 'A', ['A-1'])]);
+  const allocation = await createAllocation(server, [
+    await createStockedBrand(server, 'A', ['A-1']),
+  ]);
   await allocation.cancel();
 
   await expect(allocation.issue()).rejects.toThrow('is cancelled');

@@ -18,7 +18,10 @@ test('refunds a failed redemption with a reversal entry', async ({ server }) => 
   await markRedemptionFailed(server, await createPendingRedemption(server, scenario));
 
   expect(await getRedemptions(scenario)).toMatchObject([{ status: 'failed' }]);
-  expect((await getPoints(scenario)).entries[0]).toMatchObject({ reason: 'reversal', amount: 1000 });
+  expect((await getPoints(scenario)).entries[0]).toMatchObject({
+    reason: 'reversal',
+    amount: 1000,
+  });
 });
 
 test('refunds once for simultaneous calls', async ({ server }) => {

@@ -74,7 +74,9 @@ test('writes one expiration entry for concurrent and repeated runs', async ({ se
   await runExpiration(server, scenario.fair);
 
   const { entries } = await getPoints(scenario);
-  expect(entries.filter(({ reason }: { reason: string }) => reason === 'expiration')).toHaveLength(1);
+  expect(entries.filter(({ reason }: { reason: string }) => reason === 'expiration')).toHaveLength(
+    1,
+  );
 });
 
 test("voids the user's balance at every fair", async ({ server }) => {

@@ -1,0 +1,234 @@
+import { changeFairStatus } from '../../server/src/features/fairs/lifecycle.ts';
+import { OutOfStockError } from '../../server/src/features/gifts/giftProvider.ts';
+import { issueQrToken } from '../../server/src/tokens/qrToken.ts';
+import {
+  createCheckedInReservation,
+  createFair,
+  createReservation,
+} from '../../server/test/fixtures/fairs.ts';
+import {
+  createExitScenario,
+  createGiftBrand,
+  createPendingRedemption,
+  exitFair,
+  meetCompany,
+  requestExitToken,
+} from '../../server/test/fixtures/gifts.ts';
+import { createSeeker, createStaff } from '../../server/test/fixtures/users.ts';
+import type { TestServer } from '../../server/test/testServer.ts';
+import { scanExitCode, selectBrands } from '../support/exit.ts';
+import {
+  captureScreen,
+  failRequests,
+  SMALL_DARK_JAPANESE,
+  stallRequests,
+} from '../support/screenshots.ts';
+import { test } from '../support/test.ts';
+
+const ENGLISH = {
+  profile: {},
+  brandNames: ['Kiso Pay', 'Nagara Shopping Card', 'Owari Coffee Pass', 'Tokai Book Voucher'],
+  companyNames: [
+    'Kisogawa Precision',
+    'Nagara Systems',
+    'Ise Bay Foods',
+    'Toyohashi Robotics',
+    'Mikawa Logistics',
+    'Seto Ceramics Lab',
+  ],
+};
+
+const JAPANESE = {
+  profile: { name: '勅使河原 さくら子', nameKana: 'テシガワラ サクラコ' },
+  brandNames: ['木曽ペイ', '長良川ショッピングセンター共通ギフトカード', '尾張珈琲チケット'],
+  companyNames: [
+    '木曽川精密株式会社',
+    '株式会社長良システムズ',
+    '伊勢湾フーズ株式会社',
+    '豊橋ロボティクス株式会社',
+    '三河ロジスティクス株式会社',
+    '株式会社瀬戸セラミックス先端材料研究開発センター',
+  ],
+};
+
+/** Creates a seeker with 900 points, in the afternoon. */
+async function createVisit(server: TestServer, names: typeof ENGLISH) {
+  const fair = await createFair(server);
+  const [brandName, ...otherBrandNames] = names.brandNames;
+  const brand = await createGiftBrand(server, brandName);
+  const otherBrands = await Promise.all(
+    otherBrandNames.map((name) => createGiftBrand(server, name)),
+  );
+  const seeker = await createSeeker(server, names.profile);
+  const reservation = await createCheckedInReservation(server, seeker, fair, { number: '7K4-M92' });
+  for (const name of names.companyNames) {
+    server.clock.advanceSeconds(41 * 60);
+    await meetCompany(server, seeker, fair, name);
+  }
+  return { fair, brand, otherBrands, seeker, reservation, staff: await createStaff(server) };
+}
+
+test('points and exit', async ({ server, openPhone }) => {
+  const visit = await createVisit(server, ENGLISH);
+  const phone = await openPhone({ user: visit.seeker });
+  const staffPhone = await openPhone({ user: visit.staff });
+  await phone.openTab('Points');
+  await captureScreen(phone, 'points', phone.getText('Companies you met'));
+
+  await phone.pressButton('Choose gifts and leave');
+  await captureScreen(phone, 'exit-hint', phone.getText('Gift 1'));
+  await selectBrands(phone, ['Kiso Pay']);
+  await phone.pressButton('Show exit code');
+  await phone.readQrCode();
+  await meetCompany(server, visit.seeker, visit.fair, 'Hida Woodworks');
+  await captureScreen(phone, 'exit-outdated', phone.getText('Gift 2'));
+
+  await selectBrands(phone, ['Kiso Pay', 'Owari Coffee Pass']);
+  await phone.pressButton('Show exit code');
+  await captureScreen(phone, 'exit-code', phone.getText('Show this at the exit'));
+  await phone.setOffline(true);
+  await captureScreen(phone, 'exit-offline', phone.getText(/^Valid until/));
+  await phone.setOffline(false);
+
+  await staffPhone.openTab('Exit');
+  await captureScreen(staffPhone, 'exit-scanner', staffPhone.getText(/^Scan the visitor/));
+  await scanExitCode(staffPhone, phone);
+  await captureScreen(staffPhone, 'exit-scanner-ready', staffPhone.getButton('Issue'));
+  await staffPhone.setOffline(true);
+  await staffPhone.pressButton('Issue');
+  await captureScreen(staffPhone, 'exit-scanner-offline', staffPhone.getText(/^No answer yet/));
+  await staffPhone.setOffline(false);
+
+  server.giftProvider.isFailing = true;
+  await staffPhone.pressButton('Issue');
+  await captureScreen(staffPhone, 'exit-scanner-pending', staffPhone.getText('Gifts pending'));
+  await captureScreen(phone, 'exit-pending', phone.getText('Your gifts are on their way'));
+
+  server.giftProvider.isFailing = false;
+  await staffPhone.pressButton('Retry');
+  await captureScreen(staffPhone, 'exit-scanner-issued', staffPhone.getText('Gifts issued'));
+  await captureScreen(phone, 'exit-issued', phone.getText('Enjoy your gifts'));
+
+  await phone.pressButton('Done');
+  await captureScreen(phone, 'points-gifts', phone.getText('Your gifts'));
+  await phone.setOffline(true);
+  await captureScreen(phone, 'points-offline', phone.getText(/^You're offline/));
+});
+
+test('exit with zero units', async ({ server, openPhone }) => {
+  const scenario = await createExitScenario(server, 400);
+  const phone = await openPhone({ user: scenario.seeker });
+  await phone.openTab('Points');
+  await phone.pressButton('Leave the fair');
+  await captureScreen(phone, 'exit-no-gift', phone.getText('Show this at the exit'));
+  const { text: usedToken } = await phone.readQrCode();
+
+  await exitFair(scenario);
+  await captureScreen(phone, 'exit-recorded', phone.getText('Thanks for coming'));
+
+  const staffPhone = await openPhone({ user: scenario.staff });
+  await staffPhone.openTab('Exit');
+  await staffPhone.getText(/^Scan the visitor/).waitFor();
+  await staffPhone.scanCode(usedToken);
+  await captureScreen(staffPhone, 'exit-scanner-used', staffPhone.getText('Already used'));
+  await staffPhone.pressButton('Next visitor');
+  await staffPhone.scanCode(issueQrToken(server, 'check_in', scenario.reservation.id).token);
+  await captureScreen(staffPhone, 'exit-scanner-refused', staffPhone.getText(/check-in code$/));
+});
+
+test('points before a fair and after one', async ({ server, openPhone }) => {
+  const visit = await createVisit(server, ENGLISH);
+  await changeFairStatus(server, visit.fair.id, 'closed');
+  server.clock.setJapanTime('2027-02-01', '09:00');
+  const nextFair = await createFair(server, { format: 'engineer', date: '2027-02-06' });
+  await createReservation(server, visit.seeker, nextFair);
+  const phone = await openPhone({ user: visit.seeker });
+  await phone.openTab('Points');
+  await captureScreen(phone, 'points-empty', phone.getText('How to earn points'));
+
+  await phone.getText('1 gift still to collect').click();
+  await captureScreen(phone, 'points-past-fair', phone.getButton('Choose gifts'));
+});
+
+for (const [state, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+] as const) {
+  test(`points, exit and gifts: ${state}`, async ({ server, openPhone }) => {
+    const { seeker, staff } = await createExitScenario(server, 500);
+    const screens = [
+      { name: 'points', user: seeker, tab: 'Points', pathPattern: /\/points$/ },
+      { name: 'exit', user: seeker, tab: 'Points', pathPattern: /\/exit$/ },
+      { name: 'gifts', user: staff, tab: 'Gifts', pathPattern: /\/pending$/ },
+    ];
+    for (const { name, user, tab, pathPattern } of screens) {
+      const phone = await openPhone({
+        user,
+        beforeLoad: (newPhone) => interceptRequests(newPhone, pathPattern),
+      });
+      await phone.openTab(tab);
+      if (name === 'exit') await phone.pressButton('Choose gifts and leave');
+      const landmark = state === 'error' ? phone.getButton('Retry') : phone.getField('Loading');
+      await captureScreen(phone, `${name}-${state}`, landmark);
+    }
+  });
+}
+
+test('gifts and manual exit', async ({ server, openPhone }) => {
+  const visit = await createVisit(server, ENGLISH);
+  const { fair } = visit;
+  const phone = await openPhone({ user: visit.staff });
+  await phone.openTab('Attendees');
+  await phone.getText('Haruka Mizuno').click();
+  await phone.pressButton(/exit/i);
+  await selectBrands(phone, ['Kiso Pay']);
+  await captureScreen(phone, 'manual-exit', phone.getButton('Issue'));
+  await phone.pressButton('Issue');
+  await captureScreen(phone, 'manual-exit-issued', phone.getText('Gifts issued'));
+
+  for (const [index, brand] of visit.otherBrands.entries()) {
+    await exitFair(await createExitScenario(server, 500 * (index + 1), { fair, brand }));
+  }
+  await phone.restartApp();
+  await phone.openTab('Gifts');
+  await captureScreen(phone, 'gifts-empty', phone.getText('Exits recorded'));
+
+  server.giftProvider.issue = () => Promise.reject(new OutOfStockError(visit.brand.id));
+  await exitFair(await createExitScenario(server, 1000, visit));
+  await captureScreen(phone, 'gifts', phone.getText('Out of stock: Kiso Pay'));
+});
+
+test('points and gifts in dark Japanese', async ({ server, openPhone }) => {
+  const visit = await createVisit(server, JAPANESE);
+  const phone = await openPhone({ ...SMALL_DARK_JAPANESE, user: visit.seeker });
+  const staffPhone = await openPhone({ ...SMALL_DARK_JAPANESE, user: visit.staff });
+  await phone.openTab('ポイント');
+  await captureScreen(phone, 'points-ja', phone.getText('面談した企業'));
+  await phone.getText('履歴').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(phone, 'points-history-ja', phone.getText('履歴'));
+
+  await phone.pressButton('ギフトを選んで退場');
+  await selectBrands(phone, ['長良川']);
+  await captureScreen(phone, 'exit-ja', phone.getButton('退場コードを表示'));
+  await phone.pressButton('退場コードを表示');
+  await captureScreen(phone, 'exit-code-ja', phone.getText('出口でご提示ください'));
+
+  await staffPhone.openTab('来場者');
+  await staffPhone.getText('勅使河原 さくら子').click();
+  await staffPhone.pressButton(/退場/);
+  await captureScreen(staffPhone, 'manual-exit-ja', staffPhone.getButton('発行する'));
+  await staffPhone.restartApp();
+
+  const brandIds = visit.otherBrands.slice(0, 1).map(({ id }) => id);
+  await staffPhone.openTab('退場');
+  await staffPhone.getText(/^来場者の退場コード/).waitFor();
+  await staffPhone.scanCode(await requestExitToken(visit, brandIds));
+  await captureScreen(staffPhone, 'exit-scanner-ja', staffPhone.getButton('発行する'));
+  await staffPhone.pressButton('キャンセル');
+
+  await createPendingRedemption(server, visit, brandIds);
+  await staffPhone.openTab('ギフト');
+  await captureScreen(staffPhone, 'gifts-ja', staffPhone.getButton('再試行'));
+  await staffPhone.pressButton('再試行');
+  await captureScreen(phone, 'exit-issued-ja', phone.getText('ギフト発行完了'));
+});

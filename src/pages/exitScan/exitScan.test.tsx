@@ -1,0 +1,148 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { SERVER_TIME, type FakeRoutes } from '../../../test/fakeNetwork';
+import { renderApp } from '../../../test/renderApp';
+import { FAIR, STAFF } from '../../../test/samples';
+import type { Schemas } from '../../api/types';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+const BRAND = { id: 'brand-1', name: 'Kiso Pay' };
+
+const EXIT: Schemas['StaffExit'] = {
+  id: 'request-1',
+  name: 'Haruka Mizuno',
+  nameKana: 'ミズノ ハルカ',
+  reservationNumber: '7K4-M92',
+  fair: FAIR,
+  units: 2,
+  brands: [BRAND, BRAND],
+  confirmedAt: null,
+  redemption: null,
+};
+
+function buildConfirmedExit(status: 'pending' | 'issued'): Schemas['StaffExit'] {
+  const isPending = status === 'pending';
+  return {
+    ...EXIT,
+    confirmedAt: SERVER_TIME,
+    redemption: {
+      id: 'redemption-1',
+      status,
+      pendingReason: isPending ? 'out_of_stock' : null,
+      outOfStockBrandName: isPending ? BRAND.name : null,
+      createdAt: SERVER_TIME,
+    },
+  };
+}
+
+async function openTab(name: string | RegExp, routes: FakeRoutes) {
+  const app = await renderApp({
+    user: STAFF,
+    routes: { 'GET /fairs': { items: [FAIR] }, ...routes },
+  });
+  fireEvent.press(await screen.findByRole('tab', { name }));
+  return app;
+}
+
+async function scanExitCode(routes: FakeRoutes) {
+  const app = await openTab('Exit', {
+    'POST /exits/preview': { result: 'ready', exit: EXIT },
+    ...routes,
+  });
+  await screen.findByText("Scan the visitor's exit code");
+  await act(async () => app.device.camera.detectCode('EXIT-TOKEN'));
+  return app;
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+const PENDING_ROUTES = {
+  'GET /redemptions/pending': {
+    items: [buildConfirmedExit('pending')],
+    nextCursor: null,
+    totalCount: 1,
+  },
+  'GET /fairs/fair-1/gift-totals': { exitCount: 40, items: [{ brand: BRAND, issuedCount: 57 }] },
+  'POST /redemptions/redemption-1/retry': buildConfirmedExit('issued'),
+};
+
+test.each([
+  [{ result: 'code_expired' }, 'Code expired'],
+  [{ result: 'selection_outdated' }, 'Selection outdated'],
+  [{ result: 'invalid_code' }, 'Not a Meguri code'],
+  [{ result: 'token_purpose_mismatch', tokenPurpose: 'booth' }, 'This is a booth code'],
+  [{ result: 'already_used', exit: buildConfirmedExit('issued') }, 'Already used'],
+])('shows a distinct result, case %#', async (result, title) => {
+  await scanExitCode({ 'POST /exits/preview': result });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('offers Record exit for zero units', async () => {
+  const exit = { ...EXIT, units: 0, brands: [] };
+  await scanExitCode({ 'POST /exits/preview': { result: 'ready', exit } });
+
+  expect(await screen.findByRole('button', { name: 'Record exit' })).toBeOnTheScreen();
+});
+
+test('ignores another code until the result is dismissed', async () => {
+  const { device, network } = await scanExitCode({});
+  await screen.findByRole('button', { name: 'Issue' });
+
+  await act(async () => device.camera.detectCode('OTHER-TOKEN'));
+
+  expect(network.getRequests('POST /exits/preview')).toHaveLength(1);
+});
+
+test('repeats the idempotency key when Issue got no response', async () => {
+  const { network } = await scanExitCode({
+    'POST /exits': () => Promise.reject(new Error('Connection reset')),
+  });
+  await pressButton('Issue');
+  await screen.findByText(/No answer yet/);
+  network.routes['POST /exits'] = { result: 'ok', exit: buildConfirmedExit('issued') };
+
+  await pressButton('Issue');
+  await screen.findByText('Gifts issued');
+
+  const [firstRequest, secondRequest] = network.getRequests('POST /exits');
+  expect(firstRequest.body).toEqual({ token: 'EXIT-TOKEN', idempotencyKey: expect.any(String) });
+  expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+test('retries a pending redemption from the scan result', async () => {
+  await scanExitCode({
+    ...PENDING_ROUTES,
+    'POST /exits': { result: 'ok', exit: buildConfirmedExit('pending') },
+  });
+  await pressButton('Issue');
+  await screen.findByText('Gifts pending');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Gifts issued')).toBeOnTheScreen();
+});
+
+test('counts the pending redemptions on the Gifts tab', async () => {
+  await openTab(/^Gifts/, PENDING_ROUTES);
+
+  expect(await screen.findByRole('tab', { name: 'Gifts, 1 waiting' })).toBeOnTheScreen();
+});
+
+test('names the reason of a pending redemption', async () => {
+  await openTab(/^Gifts/, PENDING_ROUTES);
+
+  expect(await screen.findByText('Out of stock: Kiso Pay')).toBeOnTheScreen();
+});
+
+test('removes a redemption from the list after a successful retry', async () => {
+  const { network } = await openTab(/^Gifts/, { ...PENDING_ROUTES });
+  await screen.findByText('Haruka Mizuno');
+  network.routes['GET /redemptions/pending'] = { items: [], nextCursor: null, totalCount: 0 };
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Nothing is pending')).toBeOnTheScreen();
+});

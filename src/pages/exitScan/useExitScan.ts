@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useServices } from '../../services/services';
+import { useExitResult } from './useExitResult';
+
+/** One scan, from the preview to its dismissal. Every Issue attempt of a scan sends the same key. */
+export function useExitScan() {
+  const { api } = useServices();
+  const { result, showResult, clearResult } = useExitResult();
+  const [scan, setScan] = useState<{ token: string; idempotencyKey: string }>();
+  const preview = api.useMutation('post', '/exits/preview');
+  const confirmation = api.useMutation('post', '/exits');
+
+  // A callback passed to `mutate` is dropped by `reset`, so a dismissed scan shows no late result.
+  function requestPreview(token: string): void {
+    preview.mutate({ body: { token } }, { onSuccess: showResult });
+  }
+
+  return {
+    isActive: scan !== undefined,
+    result,
+    previewError: preview.error,
+    confirmationError: confirmation.error,
+    isConfirming: confirmation.isPending,
+    showResult,
+    startScan(token: string) {
+      setScan({ token, idempotencyKey: randomUUID() });
+      requestPreview(token);
+    },
+    retryPreview() {
+      if (scan) requestPreview(scan.token);
+    },
+    confirmExit() {
+      if (scan) confirmation.mutate({ body: scan }, { onSuccess: showResult });
+    },
+    dismissScan() {
+      setScan(undefined);
+      clearResult();
+      preview.reset();
+      confirmation.reset();
+    },
+  };
+}
