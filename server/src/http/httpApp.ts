@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
-import type { Context } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
@@ -21,6 +21,19 @@ function sendError(context: Context<HttpEnvironment>, error: ApiError) {
   const { code, message, fieldErrors, status } = error;
   return context.json({ code, message, requestId: context.var.requestId, fieldErrors }, status);
 }
+
+function rejectLargeBody(): never {
+  throw new ApiError('payload_too_large', `Request body exceeds ${MAX_BODY_BYTES} bytes`);
+}
+
+const limitChunkedBodySize = bodyLimit({ maxSize: MAX_BODY_BYTES, onError: rejectLargeBody });
+
+// bodyLimit makes the Node adapter build a web Request and stream, which a declared length avoids.
+const limitBodySize: MiddlewareHandler = (context, next) => {
+  if (context.req.header('Transfer-Encoding')) return limitChunkedBodySize(context, next);
+  if (Number(context.req.header('Content-Length')) > MAX_BODY_BYTES) rejectLargeBody();
+  return next();
+};
 
 /** Creates the Hono app with the middleware and error handling that every route shares. */
 export function createHttpApp({ clock, logger }: Dependencies): HttpApp {
@@ -53,14 +66,7 @@ export function createHttpApp({ clock, logger }: Dependencies): HttpApp {
     });
   });
 
-  app.use(
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError() {
-        throw new ApiError('payload_too_large', `Request body exceeds ${MAX_BODY_BYTES} bytes`);
-      },
-    }),
-  );
+  app.use(limitBodySize);
 
   app.notFound((context) => sendError(context, new ApiError('not_found', 'No such route')));
 

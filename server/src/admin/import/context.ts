@@ -1,0 +1,48 @@
+import type { CellValue, Sheet } from 'read-excel-file/node';
+import type { Transaction } from '../../db/query.ts';
+import { formatDateCell } from '../workbook/dateCells.ts';
+import type { SheetDefinition } from '../workbook/sheetDefinition.ts';
+
+export interface Fault {
+  sheetName: string;
+  rowNumber?: number;
+  header?: string;
+  value?: string;
+  message: string;
+}
+
+export interface Change {
+  sheet: SheetDefinition;
+  action: 'created' | 'updated' | 'removed';
+  /** The key of the row, or undefined where the key is a gift code. */
+  key?: string;
+  details?: string[];
+}
+
+export interface ImportResult {
+  faults: Fault[];
+  changes: Change[];
+  /** Names the sheets and columns that the import does not know. */
+  warnings: string[];
+}
+
+/** The state that the importers of all sheets share during one import. */
+export interface ImportContext extends ImportResult {
+  transaction: Transaction;
+  now: Date;
+  workbook: Sheet[];
+  /** The keys in each sheet that has been read, including those of rows with faults. */
+  listedKeys: Map<SheetDefinition, Set<string>>;
+}
+
+export interface SheetRow<Values = Record<string, unknown>> {
+  /** The values of the key columns as the workbook has them, such as "f-01 / c-12". */
+  key: string;
+  values: Values;
+  /** Records a fault in the row's cell of `columnName`. */
+  addFault(columnName: string, message: string): void;
+}
+
+export function formatCell(cell: CellValue): string {
+  return cell instanceof Date ? formatDateCell(cell) : String(cell);
+}

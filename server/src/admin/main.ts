@@ -1,0 +1,4 @@
+import { parseConfig } from '../config.ts';
+import { runAdminProcess } from './program.ts';
+
+await runAdminProcess(parseConfig);
