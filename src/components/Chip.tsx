@@ -13,13 +13,21 @@ interface ChipProps {
   icon?: IconName;
   /** Shows a chevron, for a chip that opens a sheet instead of toggling. */
   hasMenu?: boolean;
+  role?: 'checkbox' | 'radio';
 }
 
-export function Chip({ label, onPress, isSelected = false, icon, hasMenu = false }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  hasMenu = false,
+  role = 'checkbox',
+}: ChipProps) {
   const color = isSelected ? 'primary' : 'foreground';
   return (
     <Touchable
-      role={hasMenu ? 'button' : 'checkbox'}
+      role={hasMenu ? 'button' : role}
       aria-label={label}
       aria-checked={hasMenu ? undefined : isSelected}
       onPress={() => onPress()}

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -10,6 +11,7 @@ function ItemGap() {
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   onRefresh?(): Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** The padded, virtualized body of a screen. Rows are recycled, so they must hold no own state. */

@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { RefreshControl } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { CONTENT_GAP, SCREEN_PADDING } from '../theme/tokens';
@@ -13,13 +16,20 @@ interface ScrollContentProps {
   children: ReactNode;
   onRefresh?(): Promise<unknown>;
   isCentered?: boolean;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The padded, scrolling body of a screen. It keeps the focused field above the keyboard. */
-export function ScrollContent({ children, onRefresh, isCentered = false }: ScrollContentProps) {
+export function ScrollContent({
+  children,
+  onRefresh,
+  isCentered = false,
+  ref,
+}: ScrollContentProps) {
   const refreshProps = usePullToRefresh(onRefresh);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
