@@ -14,6 +14,25 @@ CREATE TABLE point_entries (
 );
 CREATE INDEX point_entries_user_id_fair_id_index ON point_entries (user_id, fair_id);
 
+-- The only write to the ledger. It locks the reservation row until the transaction ends.
+CREATE FUNCTION append_point_entry(
+  entry_user_id uuid,
+  entry_fair_id uuid,
+  entry_reason text,
+  entry_amount integer,
+  entry_ref_id uuid,
+  entry_created_at timestamptz
+) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO point_entries (user_id, fair_id, reason, amount, ref_id, created_at)
+  SELECT user_id, fair_id, entry_reason, entry_amount, entry_ref_id, entry_created_at
+  FROM reservations WHERE user_id = entry_user_id AND fair_id = entry_fair_id FOR UPDATE;
+  IF NOT FOUND THEN
+    RAISE EXCEPTION 'User % has no reservation for fair %', entry_user_id, entry_fair_id;
+  END IF;
+END
+$$;
+
 CREATE FUNCTION reject_point_entry_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   RAISE EXCEPTION 'point_entries is append-only: % is not allowed', TG_OP;

@@ -24,14 +24,14 @@ export async function appendPointEntry(
   transaction: Transaction,
   { userId, fairId, reason, amount, refId, createdAt }: NewPointEntry,
 ): Promise<void> {
-  await queryRow(
-    transaction,
-    `INSERT INTO point_entries (user_id, fair_id, reason, amount, ref_id, created_at)
-     SELECT user_id, fair_id, $3, $4, $5, $6
-     FROM reservations WHERE user_id = $1 AND fair_id = $2 FOR UPDATE
-     RETURNING id`,
-    [userId, fairId, reason, amount, refId, createdAt],
-  );
+  await queryRow(transaction, 'SELECT append_point_entry($1, $2, $3, $4, $5, $6)', [
+    userId,
+    fairId,
+    reason,
+    amount,
+    refId,
+    createdAt,
+  ]);
 }
 
 export async function getBalance(

@@ -16,16 +16,14 @@ export async function expirePoints(
     'SELECT FROM reservations WHERE fair_id = $1 ORDER BY id FOR UPDATE',
     [fairId],
   );
-  // One statement instead of appendPointEntry per user, because a fair has thousands of them.
   const entries = await queryRows<{ userId: string }>(
     transaction,
-    `INSERT INTO point_entries (user_id, fair_id, reason, amount, ref_id, created_at)
-     SELECT user_id, fair_id, 'expiration', -(sum(amount) % $2), reservations.id, $3
-     FROM reservations JOIN point_entries USING (user_id, fair_id)
-     WHERE fair_id = $1
-     GROUP BY user_id, fair_id, reservations.id
-     HAVING sum(amount) % $2 > 0
-     RETURNING user_id AS "userId"`,
+    `SELECT user_id AS "userId",
+       append_point_entry(user_id, $1, 'expiration', -remainder, reservation_id, $3)
+     FROM (SELECT user_id, reservations.id AS reservation_id, sum(amount)::int % $2 AS remainder
+           FROM reservations JOIN point_entries USING (user_id, fair_id)
+           WHERE fair_id = $1 GROUP BY user_id, reservations.id) AS balances
+     WHERE remainder > 0`,
     [fairId, POINTS_PER_GIFT, now],
   );
   return entries.map(({ userId }) => userId);
