@@ -117,6 +117,7 @@ test('a reserved fair today', async ({ server, openPhone }) => {
 test('Home before a reserved fair', async ({ server, openPhone }) => {
   const { seeker, engineerFair } = await createSeason(server);
   await createReservation(server, seeker, engineerFair);
+  await createExhibit(server, await createCompany(server), engineerFair);
   const phone = await openPhone({ user: seeker });
   await captureScreen(phone, 'home-countdown', phone.getText('days to go'));
 

@@ -135,7 +135,7 @@ export const ja: Translation<typeof en> = {
   },
   calendar: {
     action: 'カレンダーに追加',
-    hint: '予定名は「Meguri」になります',
+    hint: '予定名は「Meguri」です',
     eventTitle: 'Meguri',
     saved: 'カレンダーに追加しました',
     failed: 'カレンダーアプリを開けませんでした。',

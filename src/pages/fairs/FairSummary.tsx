@@ -41,7 +41,7 @@ interface FairSummaryProps {
   fair: Schemas['Fair'];
   /** Follows the format and status badges. */
   extraBadge?: ReactNode;
-  /** Sits at the end of the date's line. */
+  /** Sits at the end of the badges' line. */
   trailing?: ReactNode;
 }
 
@@ -52,16 +52,16 @@ export function FairSummary({ fair, extraBadge, trailing }: FairSummaryProps) {
 
   return (
     <View className="gap-1">
-      <View className="mb-1.5 flex-row flex-wrap gap-1.5">
-        <FairBadges fair={fair} isOverlay />
-        {extraBadge}
-      </View>
-      <View className="flex-row items-center gap-1">
-        <Text variant="display" color="white" className="flex-1">
-          {formatDate(fair.date)}
-        </Text>
+      <View className="mb-1.5 flex-row items-center gap-1">
+        <View className="flex-1 flex-row flex-wrap gap-1.5">
+          <FairBadges fair={fair} isOverlay />
+          {extraBadge}
+        </View>
         {trailing}
       </View>
+      <Text variant="display" color="white">
+        {formatDate(fair.date)}
+      </Text>
       <View className="flex-row items-end gap-3">
         <View className="flex-1 gap-1">
           <FactLine icon="location" text={fair.venueName} />

@@ -43,7 +43,7 @@ export function FairCard({ fair, isNearest }: { fair: Schemas['Fair']; isNearest
           </Text>
           {isNearest && (
             <View className="flex-row items-center gap-1">
-              <Icon name="star" size={13} color={color} isFilled />
+              <Icon name="flag" size={13} color={color} isFilled />
               <Text variant="captionBold" color={color}>
                 {t('home.nearest')}
               </Text>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { invalidateByEvents } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SkeletonRows, SkeletonShape } from '../../components/Skeleton';
 import { selectFair, useFairs } from '../../hooks/useFairs';
 import { useToday } from '../../hooks/useServerTime';
 import { useUserName } from '../../hooks/useUser';
@@ -21,30 +20,15 @@ import { NotificationOffer } from '../notifications/NotificationOffer';
 import { FairCard } from './FairCard';
 import { FairTiles } from './FairTiles';
 import { FeaturedFair } from './FeaturedFair';
+import { HomeSkeleton } from './HomeSkeleton';
 import { HomeSubtitle } from './HomeSubtitle';
 import { isNearestOfFormat } from './nearestFairs';
 
 type Fair = Schemas['Fair'];
 
-// The longest name that fits the header's large title, counting a wide character twice.
-const MAX_TITLE_WIDTH = 16;
-
-function isLongName(name: string): boolean {
-  return name.replace(/[^ -ɏ]/g, '__').length > MAX_TITLE_WIDTH;
-}
-
-function HomeSkeleton() {
-  return (
-    <>
-      <SkeletonShape className="h-[236px] rounded-card" />
-      <View className="flex-row gap-3">
-        <SkeletonShape className="h-[124px] flex-1 rounded-card" />
-        <SkeletonShape className="h-[124px] flex-1 rounded-card" />
-      </View>
-      <SkeletonRows count={2} />
-    </>
-  );
-}
+// Beyond these limits, a name would wrap in the header's large title.
+const MAX_TITLE_LENGTH = 14;
+const MIN_TITLE_SCREEN_WIDTH = 360;
 
 function HomeContent({ fairs, featuredFair }: { fairs: Fair[]; featuredFair: Fair | undefined }) {
   const { t } = useTranslation();
@@ -79,6 +63,7 @@ function HomeContent({ fairs, featuredFair }: { fairs: Fair[]; featuredFair: Fai
 export function HomeScreen() {
   const { t } = useTranslation();
   const name = useUserName();
+  const { width } = useWindowDimensions();
   const today = useToday();
   const fairsQuery = useFairs();
   const [selectedFairId, setSelectedFairId] = useState<string>();
@@ -91,7 +76,7 @@ export function HomeScreen() {
       header={
         <ScreenHeader
           title={name}
-          isCompact={isLongName(name)}
+          isCompact={name.length > MAX_TITLE_LENGTH || width < MIN_TITLE_SCREEN_WIDTH}
           subtitle={
             featuredFair ? (
               <HomeSubtitle fair={featuredFair} fairs={fairs} onSelect={setSelectedFairId} />

@@ -18,6 +18,7 @@ function renderHome(...values: Partial<Schemas['Fair']>[]) {
 
 test.each<[string, Partial<Schemas['Fair']>]>([
   ['Reserve', {}],
+  ['Choose booths to visit', { reservation: RESERVATION, date: '2027-02-06', exhibitorCount: 9 }],
   ['My check-in code', { reservation: RESERVATION }],
   ['Scan a booth code', { reservation: CHECKED_IN, pointBalance: 300 }],
   ['Collect my gifts', { reservation: CHECKED_IN, pointBalance: 600 }],
