@@ -82,6 +82,7 @@ export async function changeFairStatus(
   );
   if (!change) return;
 
+  // Expired points get no push, because a fair usually closes at midnight.
   await dispatchUpdates(dependencies, {
     events: [
       { audiences: ['everyone'], event: { type: 'fairs.changed' } },
@@ -91,7 +92,6 @@ export async function changeFairStatus(
         event: { type: 'points.changed' as const, fairId },
       })),
     ],
-    pushes: change.expiredUserIds.map((userId) => ({ kind: 'points_changed', userId, fairId })),
   });
   if (status === 'cancelled') {
     await notifyFairCancelled(dependencies, fairId, change.cancelledUserIds);
