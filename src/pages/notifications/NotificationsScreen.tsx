@@ -4,8 +4,7 @@ import { invalidateByEvents } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { List } from '../../components/List';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -54,34 +53,28 @@ export function NotificationsScreen() {
         <ScreenHeader title={t('notifications.title')} leading="back" trailing={settingsButton} />
       }
     >
-      <QueryView query={query}>
-        {({ pages }) => (
-          <List
-            data={pages.flatMap(({ items }) => items)}
-            keyExtractor={({ id }) => id}
-            onRefresh={query.refetch}
-            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-            renderItem={({ item }) => (
-              <NotificationCard
-                notification={item}
-                today={today}
-                onPress={
-                  item.fair.date >= today
-                    ? () => openNotification({ kind: item.kind, fairId: item.fair.id })
-                    : undefined
-                }
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="bell"
-                title={t('notifications.emptyTitle')}
-                message={t('notifications.emptyMessage')}
-              />
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <NotificationCard
+            notification={item}
+            today={today}
+            onPress={
+              item.fair.date >= today
+                ? () => openNotification({ kind: item.kind, fairId: item.fair.id })
+                : undefined
             }
           />
         )}
-      </QueryView>
+        ListEmptyComponent={
+          <EmptyState
+            icon="bell"
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }
