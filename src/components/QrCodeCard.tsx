@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 import { useBrightScreen } from '../hooks/useBrightScreen';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServerTime } from '../hooks/useServerTime';
 import { getJapanTime } from '../i18n/japanTime';
+import { useTheme } from '../theme/ThemeProvider';
 import { SCREEN_PADDING } from '../theme/tokens';
 import { Badge } from './Badge';
 import { Card } from './Card';
@@ -41,6 +42,8 @@ interface QrCodeCardProps {
   refreshSeconds: number;
   /** What to do instead, shown in place of a code that expired before the next one arrived. */
   expiredMessage: string;
+  /** Shows a spinner instead of `expiredMessage`, as when a cached code is about to be replaced. */
+  isRefreshing?: boolean;
   /** Shown under the code. */
   children?: ReactNode;
 }
@@ -52,9 +55,11 @@ export function QrCodeCard({
   qrToken,
   refreshSeconds,
   expiredMessage,
+  isRefreshing = false,
   children,
 }: QrCodeCardProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const size = useCodeSize();
   const isOnline = useIsOnline();
   const isExpired = useServerTime((now) => now.getTime() > Date.parse(qrToken.expiresAt));
@@ -91,7 +96,12 @@ export function QrCodeCard({
             quietZone={(size / MODULE_COUNT) * QUIET_ZONE_MODULE_COUNT}
           />
         </View>
-        {isExpired && (
+        {isExpired && isRefreshing && (
+          <View className="absolute">
+            <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+          </View>
+        )}
+        {isExpired && !isRefreshing && (
           <View className="absolute items-center gap-2 px-6">
             <IconTile icon="hourglass" tone="warning" size={56} />
             <Text variant="heading" className="text-center">

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useServices } from '../../services/services';
 import { PALETTES } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
@@ -22,13 +23,15 @@ const FRAME_COLORS = {
   danger: PALETTES.dark.danger,
 };
 
+export type FrameTone = keyof typeof FRAME_COLORS;
+
 interface ScannerProps {
   title: string;
   subtitle?: ReactNode;
   leading: 'back' | 'account';
   /** One sentence under the frame. */
   hint?: string;
-  frameTone?: keyof typeof FRAME_COLORS;
+  frameTone?: FrameTone;
   /** Ignores codes, for example while a result is open. A code still in view stays ignored. */
   isPaused?: boolean;
   /** Called once per code that comes into view. */
@@ -57,6 +60,7 @@ export function Scanner({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isNewScan] = useState(createScanFilter);
   const isGranted = permission === 'granted';
+  useKeepAwake();
 
   function handleDetection(text: string): void {
     if (isNewScan(text) && !isPaused) onScan(text);

@@ -1,5 +1,83 @@
 import type { Translation } from '../translation';
 
-export const en = {};
+export const en = {
+  title: 'Check-in code',
+  showAtReception: 'Show this at reception',
+  refreshNote: 'A new code appears every minute',
+  reservationNumber: 'Reservation no.',
+  hours: 'Open {{hours}}',
+  checkInPoints: '{{points}} points when you check in',
+  interviewPoints: '{{points}} more for each company you meet',
+  notYet: "You're reserved. This code can be used at reception on {{date}}.",
+  offline: "You're offline. A connection is needed for a new code.",
+  useNumber: 'Tell reception the reservation number below, and they will check you in.',
+  codeUnavailable: "Your code didn't load",
+  checkedIn: {
+    title: 'Checked in',
+    message: 'Reception checked you in at {{time}}. Enjoy the fair!',
+    balance: '{{points}} points',
+    award: '+{{points}}',
+    awardReason: 'For attending with a reservation',
+    findBooth: 'Find a booth to visit',
+  },
+  viewFair: 'View the fair',
+  unavailable: {
+    notReserved: {
+      title: 'No reservation yet',
+      message: 'Your check-in code appears here once you have reserved this fair.',
+    },
+    reservationCancelled: {
+      title: 'Your reservation is cancelled',
+      message: 'Your check-in code appears here again if you reserve this fair.',
+    },
+    fairCancelled: {
+      title: 'This fair is cancelled',
+      message: "We're sorry. Your reservation was cancelled with it, so you need no code.",
+    },
+    fairEnded: {
+      title: 'This fair has ended',
+      message: 'Reception is closed. You can find the next fairs on Home.',
+    },
+  },
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  title: '受付コード',
+  showAtReception: '受付でご提示ください',
+  refreshNote: '1分ごとに更新されます',
+  reservationNumber: '予約番号',
+  hours: '開催時間 {{hours}}',
+  checkInPoints: '受付で{{points}}ポイント',
+  interviewPoints: '企業と面談するごとに、さらに{{points}}ポイント',
+  notYet: 'ご予約済みです。このコードは{{date}}に受付でご利用いただけます。',
+  offline: 'オフラインです。コードの更新には通信が必要です。',
+  useNumber: '下記の予約番号を受付でお伝えください。',
+  codeUnavailable: 'コードを表示できません',
+  checkedIn: {
+    title: '受付が完了しました',
+    message: '{{time}}に受付しました。どうぞごゆっくりご覧ください。',
+    balance: '{{points}}ポイント',
+    award: '+{{points}}',
+    awardReason: '事前予約での来場特典',
+    findBooth: 'ブースを探す',
+  },
+  viewFair: 'フェアの詳細を見る',
+  unavailable: {
+    notReserved: {
+      title: 'まだ予約がありません',
+      message: 'フェアを予約すると、ここに受付コードが表示されます。',
+    },
+    reservationCancelled: {
+      title: '予約はキャンセル済みです',
+      message: 'もう一度予約すると、ここに受付コードが表示されます。',
+    },
+    fairCancelled: {
+      title: 'このフェアは中止になりました',
+      message: '申し訳ございません。中止に伴い、ご予約も取り消されました。',
+    },
+    fairEnded: {
+      title: 'このフェアは終了しました',
+      message: '受付は終了しました。次回のフェアはホームでご確認いただけます。',
+    },
+  },
+};

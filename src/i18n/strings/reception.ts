@@ -1,5 +1,79 @@
 import type { Translation } from '../translation';
 
-export const en = {};
+export const en = {
+  title: 'Reception',
+  subtitle: '{{fair}} · {{checkedIn}} of {{reserved}} checked in',
+  hint: "Point the camera at the attendee's check-in code",
+  offline: "No connection. Check-ins can't be confirmed until it returns.",
+  notToday: 'This scanner is set to the fair on {{date}}, so it checks no one in today.',
+  closed: 'This fair is closed, so this scanner checks no one in.',
+  noFairs: {
+    title: 'No fairs are scheduled yet.',
+    message: 'Reception opens here once the organizer adds a fair.',
+  },
+  recentScans: 'Recent scans',
+  details: 'Attendee details',
+  question: 'Question to staff:',
+  titles: {
+    pending: 'Checking…',
+    failed: 'Not confirmed',
+    undone: 'Check-in undone',
+    ok: 'OK',
+    already_checked_in: 'Already checked in',
+    no_reservation: 'No reservation',
+    code_expired: 'Code expired',
+    fair_mismatch: 'Different fair',
+    fair_not_active: 'Fair not running',
+    token_purpose_mismatch: 'Wrong code',
+    invalid_code: 'Not a Meguri code',
+  },
+  messages: {
+    undone: 'Scan the code again to check them in.',
+    already_checked_in: 'First checked in at {{time}}',
+    no_reservation: 'This reservation was cancelled or no longer exists.',
+    code_expired: 'Ask for a new code, or confirm their name.',
+    fair_mismatch: 'Reserved: {{fair}} · {{venueName}}',
+    fair_not_active: 'Check-in works only on the fair date, until the fair is closed.',
+    invalid_code: 'Ask them to open the check-in code in the app.',
+  },
+  repeatAt: 'Already checked in at {{time}}',
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  title: '受付',
+  subtitle: '{{fair}} · 受付 {{checkedIn}}／{{reserved}}名',
+  hint: '来場者の受付コードにカメラを向けてください',
+  offline: 'オフラインです。接続が戻るまで受付を確定できません。',
+  notToday: '{{date}}のフェアが選択されているため、本日は受付できません。',
+  closed: 'このフェアは終了しているため、受付できません。',
+  noFairs: {
+    title: '開催予定のフェアはまだありません。',
+    message: '主催者がフェアを登録すると、ここで受付を始められます。',
+  },
+  recentScans: '読み取り履歴',
+  details: '来場者の詳細',
+  question: 'スタッフへの質問：',
+  titles: {
+    pending: '確認中…',
+    failed: '受付未確認',
+    undone: '受付取消済み',
+    ok: 'OK',
+    already_checked_in: '受付済み',
+    no_reservation: '予約なし',
+    code_expired: '期限切れ',
+    fair_mismatch: '別のフェア',
+    fair_not_active: '受付期間外',
+    token_purpose_mismatch: 'コード違い',
+    invalid_code: '対象外のコード',
+  },
+  messages: {
+    undone: '受付するには、もう一度コードを読み取ってください。',
+    already_checked_in: '初回の受付 {{time}}',
+    no_reservation: 'この予約はキャンセルされたか、存在しません。',
+    code_expired: '新しいコードを表示していただくか、お名前をご確認ください。',
+    fair_mismatch: 'ご予約：{{fair}} · {{venueName}}',
+    fair_not_active: '受付できるのは、開催当日のフェア終了までです。',
+    invalid_code: 'アプリの受付コードを表示していただいてください。',
+  },
+  repeatAt: '{{time}}に受付済み',
+};

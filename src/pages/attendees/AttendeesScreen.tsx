@@ -1,6 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { FairSwitcher } from '../../components/FairSwitcher';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { useDebounce } from '../../hooks/useDebounce';
+import { useFormat } from '../../i18n/useFormat';
+import { NoFairScreen } from '../reception/NoFairScreen';
+import { useReceptionFair } from '../reception/useReceptionFair';
+import { AttendeeFilterChips } from './AttendeeFilterChips';
+import { AttendeeList } from './AttendeeList';
 
 export function AttendeesScreen() {
-  return <Screen header={<ScreenHeader title="Attendees" leading="account" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const { formatFairLabel } = useFormat();
+  const { fair, fairs, selectFairId } = useReceptionFair();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<Schemas['AttendeeFilter']>('all');
+  const term = useDebounce(searchText.trim());
+
+  function clearCriteria(): void {
+    setSearchText('');
+    setFilter('all');
+  }
+
+  if (!fair) return <NoFairScreen title={t('attendees.title')} />;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          leading="account"
+          title={t('attendees.title')}
+          subtitle={
+            <FairSwitcher
+              fairs={fairs}
+              selectedFairId={fair.id}
+              label={formatFairLabel(fair)}
+              onSelect={selectFairId}
+            />
+          }
+        />
+      }
+    >
+      <View className="gap-2 px-5 pb-2">
+        <SearchField
+          placeholder={t('attendees.searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <AttendeeFilterChips selectedFilter={filter} onSelect={setFilter} />
+      </View>
+      <AttendeeList
+        key={fair.id}
+        fairId={fair.id}
+        criteria={{ term, filter }}
+        onClearCriteria={clearCriteria}
+      />
+    </Screen>
+  );
 }

@@ -31,10 +31,9 @@ export function countAttendees(database: Database, fairId: string): Promise<Atte
   return queryRow<AttendeeCounts>(
     database,
     `SELECT count(*)::int AS reserved,
-       count(*) FILTER (WHERE ${FILTER_CONDITIONS.checked_in})::int AS "checkedIn",
+       count(*) FILTER (WHERE status = 'checked_in')::int AS "checkedIn",
        (SELECT count(DISTINCT user_id)::int FROM exit_requests
-        WHERE fair_id = $1 AND confirmed_at IS NOT NULL) AS exited,
-       count(*) FILTER (WHERE ${FILTER_CONDITIONS.with_question})::int AS "withQuestion"
+        WHERE fair_id = $1 AND confirmed_at IS NOT NULL) AS exited
      FROM reservations WHERE fair_id = $1 AND status <> 'cancelled'`,
     [fairId],
   );

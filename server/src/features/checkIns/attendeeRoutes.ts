@@ -32,7 +32,7 @@ export function registerAttendeeRoutes(app: HttpApp, dependencies: Dependencies)
     createRoute({
       method: 'get',
       path: '/fairs/{fairId}/attendee-counts',
-      summary: "Count the fair's reservations, check-ins, exits and questions",
+      summary: "Count the fair's reservations, check-ins and exits",
       ...allowRoles(dependencies, ['staff']),
       request: { params: FairParamsSchema },
       responses: describeJsonResponse(AttendeeCountsSchema),

@@ -40,7 +40,7 @@ export const AttendeeDetailSchema = ListedAttendeeSchema.extend({
 
 /** `reserved` includes those who have checked in, and `checkedIn` those who have exited. */
 export const AttendeeCountsSchema = z
-  .object({ reserved: z.int(), checkedIn: z.int(), exited: z.int(), withQuestion: z.int() })
+  .object({ reserved: z.int(), checkedIn: z.int(), exited: z.int() })
   .openapi('AttendeeCounts');
 export type AttendeeCounts = z.infer<typeof AttendeeCountsSchema>;
 

@@ -1,0 +1,11 @@
+import { useServices } from '../../services/services';
+import { useStaffQueryOptions } from './useStaffQueryOptions';
+
+export function useAttendeeCounts(fairId: string) {
+  return useServices().api.useQuery(
+    'get',
+    '/fairs/{fairId}/attendee-counts',
+    { params: { path: { fairId } } },
+    useStaffQueryOptions(),
+  );
+}

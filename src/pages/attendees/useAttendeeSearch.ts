@@ -1,0 +1,29 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import type { Schemas } from '../../api/types';
+import { useServices } from '../../services/services';
+import { useStaffQueryOptions } from './useStaffQueryOptions';
+
+export interface AttendeeCriteria {
+  term: string;
+  filter: Schemas['AttendeeFilter'];
+}
+
+/** The previous result stays while the next one loads, so that the list does not flicker. */
+export function useAttendeeSearch(fairId: string, { term, filter }: AttendeeCriteria) {
+  const { http } = useServices();
+  return useInfiniteQuery({
+    ...useStaffQueryOptions(),
+    queryKey: ['attendees', fairId, term, filter],
+    async queryFn({ pageParam }) {
+      const { data } = await http.POST('/fairs/{fairId}/attendees/search', {
+        params: { path: { fairId } },
+        body: { term, filter, cursor: pageParam ?? undefined },
+      });
+      return data;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page?.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page?.items ?? []),
+    placeholderData: keepPreviousData,
+  });
+}
