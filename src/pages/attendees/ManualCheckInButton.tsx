@@ -22,7 +22,7 @@ export function ManualCheckInButton({
 }: ManualCheckInButtonProps) {
   const { t } = useTranslation();
   const { haptics } = useServices().device;
-  const { mutate, data: outcome, error, isPending } = useCheckInRequest();
+  const { mutateAsync, data: outcome, error, isPending } = useCheckInRequest();
   // A second press after a lost response is the same check-in, so it has the same scanId.
   const [scanId] = useState(() => randomUUID());
   const state = getScanState({ outcome, error });
@@ -37,6 +37,13 @@ export function ManualCheckInButton({
     onCheckedIn(attendee);
   }
 
+  // The callbacks of `mutate` would be dropped if the socket event unmounted this button first.
+  function checkInAttendee(): void {
+    mutateAsync({ fairId, scanId, subject: { reservationId } }).then(handleOutcome, () =>
+      haptics.playFeedback('error'),
+    );
+  }
+
   return (
     <>
       <FailureBanner error={error} />
@@ -47,9 +54,7 @@ export function ManualCheckInButton({
         icon="userTick"
         label={t('attendees.checkIn')}
         isBusy={isPending}
-        onPress={() =>
-          mutate({ fairId, scanId, subject: { reservationId } }, { onSuccess: handleOutcome })
-        }
+        onPress={checkInAttendee}
       />
     </>
   );
