@@ -13,7 +13,7 @@ export function createNativeDisplay(): Display {
   // Brightness calls run in sequence, so that a restore never overtakes the read before it.
   let lastOperation = Promise.resolve();
   let brightnessRequestCount = 0;
-  let previousBrightness = 1;
+  let previousBrightness: number | undefined;
   let keepAwakeCount = 0;
 
   function enqueueOperation(operation: () => Promise<void>): void {
@@ -26,10 +26,13 @@ export function createNativeDisplay(): Display {
   }
 
   // Android overrides the brightness per window, and removing the override restores auto-brightness.
-  function restoreBrightness(): Promise<void> {
-    return Platform.OS === 'android'
+  async function restoreBrightness(): Promise<void> {
+    const brightness = previousBrightness;
+    previousBrightness = undefined;
+    if (brightness === undefined) return;
+    await (Platform.OS === 'android'
       ? Brightness.restoreSystemBrightnessAsync()
-      : Brightness.setBrightnessAsync(previousBrightness);
+      : Brightness.setBrightnessAsync(brightness));
   }
 
   return {

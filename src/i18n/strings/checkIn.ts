@@ -54,7 +54,7 @@ export const ja: Translation<typeof en> = {
   useNumber: '下記の予約番号を受付でお伝えください。',
   codeUnavailable: 'コードを表示できません',
   checkedIn: {
-    title: '受付が完了しました',
+    title: '受付完了',
     message: '{{time}}に受付しました。どうぞごゆっくりご覧ください。',
     balance: '{{points}}ポイント',
     award: '+{{points}}',

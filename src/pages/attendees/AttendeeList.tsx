@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
-import { ErrorState } from '../../components/QueryView';
-import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { PagedList } from '../../components/PagedList';
 import { AttendeeCountsCard } from './AttendeeCountsCard';
 import { AttendeeRow } from './AttendeeRow';
 import { AttendeeSheet } from './AttendeeSheet';
@@ -18,45 +15,10 @@ interface AttendeeListProps {
   onClearCriteria(): void;
 }
 
-export function AttendeeList({ fairId, criteria, onClearCriteria }: AttendeeListProps) {
+function EmptyList({ criteria, onClearCriteria }: Omit<AttendeeListProps, 'fairId'>) {
   const { t } = useTranslation();
-  const countsQuery = useAttendeeCounts(fairId);
-  const searchQuery = useAttendeeSearch(fairId, criteria);
-  const [openAttendee, setOpenAttendee] = useState<Schemas['ListedAttendee']>();
-  const { data: attendees, error, hasNextPage, isFetchNextPageError } = searchQuery;
-
-  function refetchAll() {
-    return Promise.all([countsQuery.refetch(), searchQuery.refetch()]);
-  }
-
-  function loadNextPage(): void {
-    if (hasNextPage && !searchQuery.isFetchingNextPage) void searchQuery.fetchNextPage();
-  }
-
-  function renderPlaceholder(rowCount: number) {
+  if (criteria.term === '' && criteria.filter === 'all') {
     return (
-      <Skeleton>
-        <SkeletonRows count={rowCount} />
-      </Skeleton>
-    );
-  }
-
-  function renderEmptyList() {
-    if (error) return <ErrorState error={error} onRetry={refetchAll} />;
-    if (!attendees) return renderPlaceholder(4);
-    const hasCriteria = criteria.term !== '' || criteria.filter !== 'all';
-    return hasCriteria ? (
-      <EmptyState
-        icon="search"
-        title={t('attendees.noMatches.title')}
-        message={t('attendees.noMatches.message')}
-        action={{
-          label: t('attendees.noMatches.action'),
-          variant: 'secondary',
-          onPress: onClearCriteria,
-        }}
-      />
-    ) : (
       <EmptyState
         icon="people"
         title={t('attendees.noReservations.title')}
@@ -64,34 +26,37 @@ export function AttendeeList({ fairId, criteria, onClearCriteria }: AttendeeList
       />
     );
   }
-
-  const footer = (
-    <View className="pt-3">
-      {isFetchNextPageError ? (
-        <ErrorState error={error} onRetry={loadNextPage} />
-      ) : (
-        renderPlaceholder(1)
-      )}
-    </View>
+  return (
+    <EmptyState
+      icon="search"
+      title={t('attendees.noMatches.title')}
+      message={t('attendees.noMatches.message')}
+      action={{
+        label: t('attendees.noMatches.action'),
+        variant: 'secondary',
+        onPress: onClearCriteria,
+      }}
+    />
   );
+}
+
+export function AttendeeList({ fairId, criteria, onClearCriteria }: AttendeeListProps) {
+  const { data: counts } = useAttendeeCounts(fairId);
+  const searchQuery = useAttendeeSearch(fairId, criteria);
+  const [openAttendee, setOpenAttendee] = useState<Schemas['ListedAttendee']>();
 
   return (
     <>
-      <List
+      <PagedList
         // A new result starts at its top.
         key={`${criteria.filter} ${criteria.term}`}
-        data={attendees}
+        query={searchQuery}
         keyExtractor={({ reservationId }) => reservationId}
         renderItem={({ item }) => (
           <AttendeeRow attendee={item} onPress={() => setOpenAttendee(item)} />
         )}
-        ListHeaderComponent={
-          criteria.term === '' ? <AttendeeCountsCard counts={countsQuery.data} /> : null
-        }
-        ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={hasNextPage ? footer : null}
-        onEndReached={loadNextPage}
-        onRefresh={refetchAll}
+        ListHeaderComponent={criteria.term === '' ? <AttendeeCountsCard counts={counts} /> : null}
+        ListEmptyComponent={<EmptyList criteria={criteria} onClearCriteria={onClearCriteria} />}
       />
       {openAttendee && (
         <AttendeeSheet

@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { RequestError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { useServices } from '../../services/services';
 import { useStaffQueryOptions } from './useStaffQueryOptions';
@@ -11,6 +12,7 @@ export interface AttendeeCriteria {
 /** The previous result stays while the next one loads, so that the list does not flicker. */
 export function useAttendeeSearch(fairId: string, { term, filter }: AttendeeCriteria) {
   const { http } = useServices();
+  // openapi-react-query sends a cursor only in the URL, and this route takes it in the body.
   return useInfiniteQuery({
     ...useStaffQueryOptions(),
     queryKey: ['attendees', fairId, term, filter],
@@ -19,11 +21,11 @@ export function useAttendeeSearch(fairId: string, { term, filter }: AttendeeCrit
         params: { path: { fairId } },
         body: { term, filter, cursor: pageParam ?? undefined },
       });
+      if (!data) throw new RequestError('internal_error', 'The attendee search returned no page');
       return data;
     },
     initialPageParam: null as string | null,
-    getNextPageParam: (page) => page?.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page?.items ?? []),
+    getNextPageParam: ({ nextCursor }) => nextCursor,
     placeholderData: keepPreviousData,
   });
 }
