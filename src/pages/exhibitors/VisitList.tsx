@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -8,14 +9,39 @@ import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVisitList, type Visit } from './useVisitList';
 
+export function describeVisit({ boothNo, companyName, isMet }: Visit, t: TFunction): string {
+  const status = t(isMet ? 'exhibitors.visits.met' : 'exhibitors.visits.notMet');
+  return `${t('exhibitors.booth', { boothNo })}, ${companyName}, ${status}`;
+}
+
+export function VisitMark({ isMet }: { isMet: boolean }) {
+  if (isMet) return <Icon name="check" size={24} color="success" isFilled />;
+  return (
+    <View className="m-0.5 h-5 w-5 rounded-full border-[1.5px] border-dashed border-secondary" />
+  );
+}
+
+export function VisitListTitle({ visits }: { visits: Visit[] }) {
+  const { t } = useTranslation();
+  const counts = {
+    metCount: visits.filter(({ isMet }) => isMet).length,
+    totalCount: visits.length,
+  };
+  return (
+    <SectionTitle
+      title={t('exhibitors.visits.title')}
+      detail={visits.length > 0 ? t('exhibitors.visits.progress', counts) : undefined}
+    />
+  );
+}
+
 function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }) {
   const { t } = useTranslation();
   const { companyName, boothNo, note, isMet } = visit;
-  const status = t(isMet ? 'exhibitors.visits.met' : 'exhibitors.visits.notMet');
 
   return (
     <Touchable
-      aria-label={`${t('exhibitors.booth', { boothNo })}, ${companyName}, ${status}`}
+      aria-label={describeVisit(visit, t)}
       accessibilityHint={note ?? undefined}
       onPress={onPress}
       className="min-h-[60px] flex-row items-center gap-3 py-2.5"
@@ -37,29 +63,20 @@ function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }) {
           </Text>
         )}
       </View>
-      {isMet ? (
-        <Icon name="check" size={24} color="success" isFilled />
-      ) : (
-        <View className="m-0.5 h-5 w-5 rounded-full border-[1.5px] border-dashed border-secondary" />
-      )}
+      <VisitMark isMet={isMet} />
     </Touchable>
   );
 }
 
 /** The saved booths of a fair with their heading, or nothing while none is saved. */
 export function VisitList({ fairId }: { fairId: string }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const visits = useVisitList(fairId);
-  const metCount = visits.filter(({ isMet }) => isMet).length;
 
   if (visits.length === 0) return null;
   return (
     <View className="gap-3">
-      <SectionTitle
-        title={t('exhibitors.visits.title')}
-        detail={t('exhibitors.visits.progress', { metCount, totalCount: visits.length })}
-      />
+      <VisitListTitle visits={visits} />
       <RowGroup>
         {visits.map((visit) => (
           <VisitRow

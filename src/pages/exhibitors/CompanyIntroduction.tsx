@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { Badge } from '../../components/Badge';
+import { Monogram } from '../../components/Monogram';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../i18n/useFormat';
+import { useCompanyFormat } from './useCompanyFormat';
+
+// A longer name would take three or more lines in the title's size.
+const MAX_TITLE_LENGTHS = { latin: 30, japanese: 12 };
+
+function isLongName(name: string): boolean {
+  const script = /^[ -~]*$/.test(name) ? 'latin' : 'japanese';
+  return name.length > MAX_TITLE_LENGTHS[script];
+}
+
+interface CompanyIntroductionProps {
+  company: Schemas['Company'];
+  exhibit?: Schemas['Exhibit'];
+}
+
+export function CompanyIntroduction({ company, exhibit }: CompanyIntroductionProps) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const { formatIndustryAndSize } = useCompanyFormat();
+  const facts = formatIndustryAndSize(company);
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="rounded-card bg-surface p-[3px]">
+          <Monogram name={company.name} size={60} />
+        </View>
+        <View className="flex-1">
+          {language === 'ja' && (
+            <Text variant="badge" color="secondary">
+              {company.nameKana}
+            </Text>
+          )}
+          <Text role="heading" variant={isLongName(company.name) ? 'heading' : 'title'}>
+            {company.name}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {exhibit ? `${facts} · ${t('exhibitors.booth', { boothNo: exhibit.boothNo })}` : facts}
+          </Text>
+        </View>
+      </View>
+      {exhibit?.isMet && (
+        <View className="flex-row">
+          <Badge label={t('exhibitors.detail.met')} tone="success" icon="check" />
+        </View>
+      )}
+      {company.summary !== '' && <Text>{company.summary}</Text>}
+    </View>
+  );
+}

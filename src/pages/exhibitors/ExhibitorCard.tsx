@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Divider, TouchableCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Monogram } from '../../components/Monogram';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { ExhibitorEntry } from './exhibitorEntries';
+import { NewBadge } from './NewBadge';
+import { getRootBadges } from './rootBadges';
+import { mergeSalaryRanges } from './salary';
+import { SaveButton } from './SaveButton';
+import { useCompanyFormat } from './useCompanyFormat';
+
+interface ExhibitorCardProps {
+  entry: ExhibitorEntry;
+  fairId: string;
+  /** Undefined while the company is not saved. */
+  note: string | null | undefined;
+}
+
+export const ExhibitorCard = memo(function ExhibitorCard({
+  entry,
+  fairId,
+  note,
+}: ExhibitorCardProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatIndustryAndSize, formatSalary } = useCompanyFormat();
+  const { company, jobPostings, boothNo, isMet, matchCount } = entry;
+  const jobCount =
+    jobPostings.length > 0
+      ? t('exhibitors.jobCount', { count: jobPostings.length })
+      : t('exhibitors.noJobs');
+  const salary = formatSalary(mergeSalaryRanges(jobPostings));
+
+  return (
+    <View>
+      <TouchableCard
+        className="gap-2.5"
+        onPress={() => navigation.navigate('CompanyDetail', { companyId: company.id, fairId })}
+      >
+        <View className="flex-row items-center gap-3 pr-8">
+          <Monogram name={company.name} />
+          <View className="flex-1">
+            <Text variant="label" numberOfLines={3}>
+              {company.name}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {formatIndustryAndSize(company)}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap gap-1.5">
+          {isMet && <Badge label={t('exhibitors.visits.met')} tone="success" icon="check" />}
+          {getRootBadges(company, t).map((badge, index) => (
+            <Badge key={index} {...badge} />
+          ))}
+          {matchCount > 0 && <Badge label={t('exhibitors.match.short')} tone="success" />}
+          <NewBadge exhibit={entry} />
+        </View>
+        {typeof note === 'string' && (
+          <View className="flex-row items-center gap-2 rounded-icon bg-field px-3 py-2">
+            <Icon name="note" size={16} color="secondary" />
+            <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1">
+              {note}
+            </Text>
+          </View>
+        )}
+        <Divider />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="caption" color="secondary">
+            {salary ? `${jobCount} · ${salary}` : jobCount}
+          </Text>
+          <Text variant="captionBold">{t('exhibitors.booth', { boothNo })}</Text>
+        </View>
+      </TouchableCard>
+      <View className="absolute right-1.5 top-[18px]">
+        <SaveButton company={company} note={note} background="none" />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FailureBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Icon } from '../../components/Icon';
+import { ListRow, RowGroup } from '../../components/ListRow';
+import { TextField } from '../../components/TextField';
+import { MAX_NOTE_LENGTH, type NoteEditor } from './useNoteEditor';
+
+export function NoteCard({ editor }: { editor: NoteEditor }) {
+  const { t } = useTranslation();
+  const { note, draft } = editor;
+
+  if (draft === undefined) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="note"
+          tone="warning"
+          title={t(note ? 'exhibitors.note.title' : 'exhibitors.note.add')}
+          subtitle={note || t('exhibitors.note.purpose')}
+          trailing={<Icon name={note ? 'edit' : 'add'} color="secondary" />}
+          onPress={editor.openEditor}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <Card>
+      <TextField
+        label={t('exhibitors.note.title')}
+        placeholder={t('exhibitors.note.placeholder')}
+        hint={t('exhibitors.note.privacy')}
+        error={editor.isTooLong ? t('common.tooLong', { maxLength: MAX_NOTE_LENGTH }) : undefined}
+        lengthLimit={MAX_NOTE_LENGTH}
+        value={draft}
+        onChangeText={editor.setDraft}
+        readOnly={editor.isSaving}
+        multiline
+        autoFocus
+      />
+    </Card>
+  );
+}
+
+/** The footer's content while the note is being edited. */
+export function NoteActions({ editor }: { editor: NoteEditor }) {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  return (
+    <>
+      <FailureBanner error={editor.error} />
+      <View className="flex-row gap-3">
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          containerClassName="flex-1"
+          isDisabled={editor.isSaving}
+          onPress={editor.hasChanges ? () => setIsConfirmingDiscard(true) : editor.closeEditor}
+        />
+        <Button
+          label={t('exhibitors.note.save')}
+          containerClassName="flex-1"
+          isBusy={editor.isSaving}
+          isDisabled={editor.isTooLong}
+          onPress={editor.hasChanges ? editor.saveDraft : editor.closeEditor}
+        />
+      </View>
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title={t('common.discard.title')}
+          message={t('common.discard.message')}
+          confirmLabel={t('common.discard.confirm')}
+          cancelLabel={t('common.discard.cancel')}
+          isDestructive
+          onConfirm={editor.closeEditor}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}
