@@ -1,4 +1,4 @@
-import { expect, type Browser, type Locator, type Page } from '@playwright/test';
+import { expect, type Browser, type CDPSession, type Locator, type Page } from '@playwright/test';
 import jsQr from 'jsqr';
 import { PNG } from 'pngjs';
 
@@ -36,7 +36,11 @@ function buildInitialStorage({ user, showsOffers }: PhoneOptions): Record<string
 export class Phone {
   readonly pageErrors: Error[] = [];
 
-  private constructor(readonly page: Page) {
+  private constructor(
+    readonly page: Page,
+    /** A second session would reset this one's safe-area override. */
+    readonly devTools: CDPSession,
+  ) {
     page.on('pageerror', (error) => this.pageErrors.push(error));
   }
 
@@ -61,8 +65,9 @@ export class Phone {
       if (sessionStorage.length === 0) Object.assign(sessionStorage, values);
     }, buildInitialStorage(options));
 
-    const phone = new Phone(await context.newPage());
-    const devTools = await context.newCDPSession(phone.page);
+    const page = await context.newPage();
+    const devTools = await context.newCDPSession(page);
+    const phone = new Phone(page, devTools);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SCREENS[size].insets });
     await options.beforeLoad?.(phone);
     const query = new URLSearchParams({ apiUrl, menu: 'hidden', camera: cameraPermission });
