@@ -15,6 +15,7 @@ const KEYBOARD_CLEARANCE = 120;
 interface ScrollContentProps {
   children: ReactNode;
   onRefresh?(): Promise<unknown>;
+  onScroll?(offsetY: number): void;
   isCentered?: boolean;
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
