@@ -1,13 +1,11 @@
-import { runTransaction } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { issueQrToken, verifyQrToken, type QrToken } from '../../tokens/qrToken.ts';
 import { isFairActive } from '../fairs/activity.ts';
-import { appendPointEntry, CHECK_IN_POINTS } from '../points/ledger.ts';
 import {
+  commitCheckIn,
   findActiveReservationId,
   findScannedReservation,
-  markCheckedIn,
   type CheckInRequest,
   type ScannedReservation,
 } from './queries.ts';
@@ -42,24 +40,9 @@ function findEarlyResult(
   return undefined;
 }
 
-function commitCheckIn({ pool }: Dependencies, request: CheckInRequest, userId: string, now: Date) {
-  return runTransaction(pool, async (transaction) => {
-    if (!(await markCheckedIn(transaction, request, now))) return false;
-    await appendPointEntry(transaction, {
-      userId,
-      fairId: request.fairId,
-      reason: 'reserved_attendance',
-      amount: CHECK_IN_POINTS,
-      refId: request.reservationId,
-      createdAt: now,
-    });
-    return true;
-  });
-}
-
 /**
  * Reads without a lock and writes only if the reservation is still `reserved`. An attempt that loses
- * to a concurrent scan or cancellation runs again, and the checks then see that change.
+ * to a concurrent scan, cancellation or closing runs again, and the checks then see that change.
  */
 async function attemptCheckIn(
   dependencies: Dependencies,
@@ -80,7 +63,7 @@ async function attemptCheckIn(
     return { result, attendee, otherFair };
   }
 
-  const isCommitted = await commitCheckIn(dependencies, attempt, userId, now);
+  const isCommitted = await commitCheckIn(pool, attempt, now);
   if (!isCommitted) return attemptCheckIn(dependencies, attempt);
 
   await dispatchCheckInUpdates(dependencies, userId, fair.id);

@@ -1,5 +1,7 @@
+import type { Pool } from 'pg';
 import { queryOptionalRow, queryRows, type Database, type Transaction } from '../../db/query.ts';
 import type { FairFormat, FairStatus } from '../../enums.ts';
+import { CHECK_IN_POINTS } from '../points/ledger.ts';
 import type { Attendee, CheckInAction } from './schemas.ts';
 
 export const ATTENDEE_COLUMNS = `reservations.id AS "reservationId", number, name,
@@ -55,23 +57,31 @@ export interface CheckInRequest {
   staffId: string;
 }
 
-/** Locks and checks in the reservation. Returns false if it is no longer `reserved`. */
-export async function markCheckedIn(
-  transaction: Transaction,
+/**
+ * Checks in the reservation, records who did so and awards the points, all in one statement.
+ * Returns false, and writes nothing, if the reservation is no longer `reserved` or the fair has ended.
+ */
+export async function commitCheckIn(
+  pool: Pool,
   { reservationId, action, scanId, staffId }: CheckInRequest,
   now: Date,
 ): Promise<boolean> {
-  const insertedRows = await queryRows(
-    transaction,
+  // FOR SHARE waits for a fair that is closing, whose expiration of points would miss this award.
+  const awardedRows = await queryRows(
+    pool,
     `WITH checked_in AS (
        UPDATE reservations SET status = 'checked_in', checked_in_at = $5
-       WHERE id = $1 AND status = 'reserved' RETURNING id
+       WHERE id = $1 AND status = 'reserved' AND EXISTS (
+         SELECT FROM fairs WHERE id = fair_id AND status IN ('scheduled', 'open') FOR SHARE)
+       RETURNING id, user_id, fair_id
+     ), recorded AS (
+       INSERT INTO check_in_actions (reservation_id, action, scan_id, staff_id, created_at)
+       SELECT id, $2, $3, $4, $5 FROM checked_in
      )
-     INSERT INTO check_in_actions (reservation_id, action, scan_id, staff_id, created_at)
-     SELECT id, $2, $3, $4, $5 FROM checked_in RETURNING id`,
-    [reservationId, action, scanId, staffId, now],
+     SELECT append_point_entry(user_id, fair_id, 'reserved_attendance', $6, id, $5) FROM checked_in`,
+    [reservationId, action, scanId, staffId, now, CHECK_IN_POINTS],
   );
-  return insertedRows.length > 0;
+  return awardedRows.length > 0;
 }
 
 export async function lockReservation(
