@@ -9,7 +9,7 @@ import {
   SMALL_DARK_JAPANESE,
   stallRequests,
 } from '../support/screenshots.ts';
-import { test } from '../support/test.ts';
+import { expect, test } from '../support/test.ts';
 import { addVirtualAuthenticator } from '../support/virtualAuthenticator.ts';
 
 const JAPANESE_PROFILE = { name: '勅使河原 さくら子', nameKana: 'テシガワラ サクラコ' };
@@ -82,6 +82,8 @@ test('passkeys', async ({ server, openPhone }) => {
 
   await signInWithPasskey(server, await registerPasskey(server, user));
   await phone.pressButton('Add a passkey');
+  await captureScreen(phone, 'passkeys-added', phone.getText('Passkey added'));
+  await expect(phone.getText('Passkey added')).not.toBeInViewport();
   await captureScreen(phone, 'passkeys', phone.getText('iCloud Keychain'));
   await phone.pressButton('Add a passkey');
   await captureScreen(phone, 'passkeys-duplicate', phone.getText(/already has a passkey/));

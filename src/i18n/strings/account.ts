@@ -40,7 +40,7 @@ export const en = {
       pendingGiftCount: 'Pending gifts',
       open: 'See my points and gifts',
     },
-    removed: 'What goes',
+    removed: 'What is deleted',
     kept: 'What stays, without your name',
     items: {
       profile: {
@@ -117,8 +117,8 @@ export const ja: Translation<typeof en> = {
     subtitle: 'この操作は取り消せません',
     offline: 'アカウントの削除には通信が必要です。',
     gifts: {
-      title: 'ギフトコードを控えてください',
-      detail: '削除後はコードを表示できず、発行待ちのギフトも受け取れません。',
+      title: '先にコードの控えを',
+      detail: '削除するとギフトコードは表示できず、発行待ちのギフトも受け取れなくなります。',
       pointBalance: 'ポイント',
       giftCodeCount: 'コード',
       pendingGiftCount: '発行待ち',

@@ -8,10 +8,11 @@ export const en = {
   add: 'Add a passkey',
   added: 'Passkey added',
   defaultName: 'Passkey',
-  createdOn: 'Added {{date}}',
-  lastUsedOn: 'Last used {{date}}',
+  createdAt: 'Added: {{time}}',
+  lastUsedAt: 'Last used: {{time}}',
   neverUsed: 'Not used yet',
-  privacyNote: 'Your face and fingerprint stay on your phone. An e-mailed code always works too.',
+  privacyNote:
+    'Your face and fingerprint stay on your phone. You can always sign in with a code instead.',
   unsupportedNote: "This phone doesn't support passkeys. Sign in with an e-mailed code instead.",
   empty: {
     title: 'No passkeys yet',
@@ -45,10 +46,10 @@ export const ja: Translation<typeof en> = {
   add: 'パスキーを追加',
   added: 'パスキーを追加しました',
   defaultName: 'パスキー',
-  createdOn: '{{date}}追加',
-  lastUsedOn: '{{date}}使用',
+  createdAt: '追加：{{time}}',
+  lastUsedAt: '使用：{{time}}',
   neverUsed: 'まだ使われていません',
-  privacyNote: '顔や指紋の情報は端末の外に出ません。メールの認証コードも引き続き使えます。',
+  privacyNote: '顔や指紋の情報は端末の外に出ません。認証コードも引き続き使えます。',
   unsupportedNote: 'この端末はパスキーに対応していません。認証コードでログインしてください。',
   empty: {
     title: 'パスキーは未登録です',
@@ -56,7 +57,8 @@ export const ja: Translation<typeof en> = {
   },
   offer: {
     title: '次回からもっと手軽に',
-    message: 'パスキーを追加すると、メールを待たずに顔認証・指紋認証・画面ロックでログインできます。',
+    message:
+      'パスキーを追加すると、メールを待たずに顔認証・指紋認証・画面ロックでログインできます。',
   },
   removal: {
     label: '{{name}}を削除',

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/Toast';
-import { getJapanDate } from '../../i18n/japanTime';
+import { useToday } from '../../hooks/useServerTime';
 import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services/services';
 
@@ -39,14 +39,14 @@ function RemovalSheet({ passkeyId, onClose }: { passkeyId: string; onClose(): vo
 
 export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatTimestamp } = useFormat();
+  const today = useToday();
   const [isRemoving, setIsRemoving] = useState(false);
 
   const name = passkey.providerName ?? t('passkeys.defaultName');
-  const formatDay = (instant: string) => formatDate(getJapanDate(instant), 'withYear');
-  const creation = t('passkeys.createdOn', { date: formatDay(passkey.createdAt) });
+  const creation = t('passkeys.createdAt', { time: formatTimestamp(passkey.createdAt, today) });
   const lastUse = passkey.lastUsedAt
-    ? t('passkeys.lastUsedOn', { date: formatDay(passkey.lastUsedAt) })
+    ? t('passkeys.lastUsedAt', { time: formatTimestamp(passkey.lastUsedAt, today) })
     : t('passkeys.neverUsed');
 
   return (
