@@ -17,7 +17,12 @@ async function runServer(): Promise<void> {
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ port: server.port }, 'Server is listening');
 
-  logger.info({ signal: await shutdownSignal }, 'Shutting down');
+  const signal = await Promise.race([shutdownSignal, worker.promise]);
+  if (!signal) {
+    await server.close();
+    throw new Error('The job worker stopped, so the process exits to be restarted');
+  }
+  logger.info({ signal }, 'Shutting down');
   await Promise.all([server.close(), worker.stop()]);
   await pool.end();
 }

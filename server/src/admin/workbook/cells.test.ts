@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { BOOLEAN_CELL, FAIR_FORMAT_CELL, PREFECTURE_CELL, ROLE_CELL } from './choiceCells.ts';
 import { DATE_CELL, INSTANT_CELL, TIME_CELL } from './dateCells.ts';
 import { createIntegerCell, PERCENT_CELL, SALARY_CELL } from './numberCells.ts';
+import { COMPANIES_SHEET } from './sheets.ts';
 import { GIFT_CODE_CELL, KANA_CELL, KEY_CELL, NAME_CELL } from './textCells.ts';
 
 describe('dates', () => {
@@ -109,6 +110,16 @@ describe('choices', () => {
 
   test.for([true, 1, 'Yes', 'はい', '○'])('reads %s as yes', (cell) => {
     expect(BOOLEAN_CELL.parseCell(cell)).toBe(true);
+  });
+
+  test('reads なし as no for U/I-turn support', () => {
+    expect(COMPANIES_SHEET.columns.has_return_support.type.parseCell('なし')).toBe(false);
+  });
+
+  test('refuses なし under the header 転勤なし, where it can mean either', () => {
+    const { type } = COMPANIES_SHEET.columns.has_no_relocation;
+
+    expect(() => type.parseCell('なし')).toThrow('"yes" or "no"');
   });
 });
 

@@ -11,8 +11,8 @@ import { toMatchKey, type Label } from './label.ts';
 export const CHOICES_SHEET_NAME: Label = { en: 'Allowed values', ja: '選択肢' };
 
 const MAX_INLINE_CHOICE_COUNT = 3;
-const TRUE_TEXTS = ['yes', 'y', 'true', '1', 'はい', 'あり', '有', '○', '◯', '〇', '✓'];
-const FALSE_TEXTS = ['no', 'n', 'false', '0', 'いいえ', 'なし', '無', '×', '✕', '-'];
+const TRUE_TEXTS = ['yes', 'y', 'true', '1', 'はい', '○', '◯', '〇', '✓'];
+const FALSE_TEXTS = ['no', 'n', 'false', '0', 'いいえ', '×', '✕', '-'];
 
 function describeChoices(labels: Label[]): Label {
   if (labels.length > MAX_INLINE_CHOICE_COUNT) {
@@ -63,5 +63,16 @@ export const BOOLEAN_CELL: CellType<boolean> = {
     if (TRUE_TEXTS.includes(text)) return true;
     if (FALSE_TEXTS.includes(text)) return false;
     throw new CellError('Must be "yes" or "no" (はい, いいえ)');
+  },
+};
+
+/** Also accepts あり and なし, which would be ambiguous under a negative header such as 転勤なし. */
+export const PRESENCE_CELL: CellType<boolean> = {
+  hint: { en: BOOLEAN_CELL.hint.en, ja: '「あり」または「なし」' },
+  parseCell(cell) {
+    const text = getCompactText(cell);
+    if (/^(あり|有り?)$/.test(text)) return true;
+    if (/^(なし|無し?)$/.test(text)) return false;
+    return BOOLEAN_CELL.parseCell(cell);
   },
 };

@@ -52,10 +52,15 @@ function parseDateTime(cell: CellValue): { date: string; time: string } {
     .replace(REIWA_YEAR, (_era, year) => String(Number(year) + REIWA_YEAR_OFFSET))
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
   if (YEAR_LAST_DATE.test(text)) {
-    throw new CellError('The order of year, month and day is ambiguous. Write it as 2027/1/23');
+    throw new CellError(
+      'A date is ambiguous unless it starts with a four-digit year, as in 2027/1/23',
+    );
   }
   const [, year, month = '', day = '', timeText] = YEAR_FIRST_DATE.exec(text) ?? [];
-  if (!year) throw new CellError('Must be a date, such as 2027/1/23 or 2027年1月23日');
+  if (!year && typeof cell === 'number') {
+    throw new CellError('Excel stored this as a number. Give the cell the date format yyyy/m/d');
+  }
+  if (!year) throw new CellError('Must be a date with the year first: 2027/1/23 or 2027年1月23日');
 
   const date = `${year}-${padNumber(month)}-${padNumber(day)}`;
   if (!z.iso.date().safeParse(date).success) throw new CellError('Is not a date in the calendar');

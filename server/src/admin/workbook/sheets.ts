@@ -4,6 +4,7 @@ import {
   INDUSTRY_CELL,
   JOB_TYPE_CELL,
   PREFECTURE_CELL,
+  PRESENCE_CELL,
   ROLE_CELL,
 } from './choiceCells.ts';
 import { DATE_CELL, INSTANT_CELL, TIME_CELL } from './dateCells.ts';
@@ -97,7 +98,7 @@ export const COMPANIES_SHEET = defineSheet({
       null,
     ),
     has_no_relocation: defineOptional('No relocation', '転勤なし', BOOLEAN_CELL, false),
-    has_return_support: defineOptional('U/I-turn support', 'U・Iターン支援', BOOLEAN_CELL, false),
+    has_return_support: defineOptional('U/I-turn support', 'U・Iターン支援', PRESENCE_CELL, false),
     local_ties: defineOptional('Local ties', '地域とのつながり', createParagraphCell(1000), null),
   },
 });
