@@ -17,6 +17,8 @@ export async function openSocket(
 ) {
   const url = `${server.url.replace('http', 'ws')}${SOCKET_PATH}`;
   const socket = new WebSocket(url, [SOCKET_PROTOCOL, user.token], options);
+  // Each pending wait adds a listener.
+  socket.setMaxListeners(0);
   const events: ReceivedEvent[] = [];
   const closeCode = new Promise<number>((resolve) => socket.on('close', resolve));
   socket.on('message', (data) => events.push(JSON.parse(data.toString())));

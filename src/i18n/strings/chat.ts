@@ -42,12 +42,10 @@ export const en = {
       interest: {
         first: "Hello. I'd like to hear more about your open positions.",
         second: 'What does a typical working day look like?',
-        third: 'Could I stop by your booth at the fair?',
       },
       interview: {
         first: 'Thank you for your time at the booth.',
         second: 'What are the next steps if I want to apply?',
-        third: 'Could I visit your workplace?',
       },
     },
   },
@@ -142,14 +140,12 @@ export const ja: Translation<typeof en> = {
     suggestionsTitle: '書き出しの例',
     suggestions: {
       interest: {
-        first: 'はじめまして。募集職種について詳しく伺いたいです。',
-        second: '1日の仕事の流れを教えていただけますか。',
-        third: '当日、ブースに伺ってもよろしいでしょうか。',
+        first: '募集職種について伺いたいです。',
+        second: '1日の仕事の流れを教えてください。',
       },
       interview: {
-        first: 'ブースではお時間をいただき、ありがとうございました。',
-        second: '応募する場合の流れを教えていただけますか。',
-        third: '職場を見学させていただくことはできますか。',
+        first: 'ブースではありがとうございました。',
+        second: '応募の流れを教えてください。',
       },
     },
   },
@@ -197,7 +193,7 @@ export const ja: Translation<typeof en> = {
   blockedCompanies: {
     title: 'ブロック中の企業',
     note: 'これらの企業からメッセージは届きません。ブースでプロフィールを送ると、その企業のブロックは解除されます。',
-    blockedOn: '{{date}}にブロック',
+    blockedOn: '{{date}}から',
     emptyTitle: 'ブロック中の企業はありません',
     emptyMessage: '企業とのトークのメニューからブロックできます。',
   },

@@ -75,7 +75,9 @@ export function ChatBody({ conversation, history }: ChatBodyProps) {
   const isEmpty = data !== undefined && timeline.rows.length === 0;
 
   function fetchOlderPage(): void {
-    if (data && hasOlderMessages(data) && !history.olderPage.isPending) history.olderPage.mutate();
+    // After a failure only the button tries again, so that scrolling offline sends no requests.
+    const { isPending, isError, mutate } = history.olderPage;
+    if (data && hasOlderMessages(data) && !isPending && !isError) mutate();
   }
 
   return (
@@ -92,7 +94,7 @@ export function ChatBody({ conversation, history }: ChatBodyProps) {
           isEmpty && !isLocked && role === 'seeker' && <Suggestions conversation={conversation} />
         }
         panel={<ChatPanel conversation={conversation} />}
-        onTopReached={fetchOlderPage}
+        onNearTop={fetchOlderPage}
       />
     </KeyboardAvoidingView>
   );

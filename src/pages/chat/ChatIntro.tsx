@@ -17,14 +17,16 @@ export function PrivacyCard({ conversation: { alias, companyName } }: Props) {
   const { t } = useTranslation();
   const role = useChatRole();
   return (
-    <Card className="mx-5 mb-3 flex-row gap-3">
-      <IconTile icon="shield" tone="teal" />
-      <View className="flex-1 gap-0.5">
-        <Text variant="label">{t(`chat.intro.${role}Title`)}</Text>
-        <Text variant="caption" color="secondary">
-          {t(`chat.intro.${role}Message`, { alias, companyName })}
+    <Card className="mx-5 mb-3 gap-2">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="shield" tone="teal" />
+        <Text variant="label" className="flex-1">
+          {t(`chat.intro.${role}Title`)}
         </Text>
       </View>
+      <Text variant="caption" color="secondary">
+        {t(`chat.intro.${role}Message`, { alias, companyName })}
+      </Text>
     </Card>
   );
 }
@@ -38,7 +40,7 @@ export function Suggestions({ conversation: { id, origin } }: Props) {
 
   const suggestions = t(`chat.intro.suggestions.${origin}`, { returnObjects: true });
   return (
-    <View className="items-end gap-2 px-5 pb-2 pt-3">
+    <View className="items-end gap-2 px-5 pb-2">
       <Text variant="captionBold" color="secondary" className="px-2">
         {t('chat.intro.suggestionsTitle')}
       </Text>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CONSTRAINTS } from '../../api/constraints';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -12,6 +12,8 @@ import { useDraftText, useLocalChatData } from './useLocalChatData';
 
 const MAX_LENGTH = CONSTRAINTS.MessageSendEvent.body.maxLength;
 const COUNTER_THRESHOLD = MAX_LENGTH * 0.9;
+const LINE_HEIGHT = 20;
+const INPUT_PADDING = 8;
 
 export function Composer({ conversationId }: { conversationId: string }) {
   const { t } = useTranslation();
@@ -21,6 +23,8 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const length = countCodePoints(text);
   const isTooLong = length > MAX_LENGTH;
   const canSend = length > 0 && !isTooLong;
+  // A multiline input does not shrink on every platform when its value is cleared.
+  const emptyHeight = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * INPUT_PADDING;
 
   async function sendDraft(): Promise<void> {
     // The store, unlike `text`, is already empty at the second tap of a double tap.
@@ -53,7 +57,12 @@ export function Composer({ conversationId }: { conversationId: string }) {
             multiline
             value={text}
             onChangeText={(value) => drafts.setText(conversationId, value)}
-            style={{ maxHeight: 132, paddingTop: 7, paddingBottom: 7 }}
+            style={{
+              height: text === '' ? emptyHeight : undefined,
+              maxHeight: 132,
+              paddingTop: INPUT_PADDING,
+              paddingBottom: INPUT_PADDING,
+            }}
           />
         </View>
         <Touchable

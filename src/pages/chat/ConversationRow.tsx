@@ -4,6 +4,7 @@ import type { Schemas } from '../../api/types';
 import { Badge, CountBadge, type BadgeProps } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useServerTime';
 import { useFormat } from '../../i18n/useFormat';
 import { CounterpartAvatar } from './CounterpartAvatar';
 import { useChatRole } from './useChatRole';
@@ -50,17 +51,16 @@ function useStatusBadge({ id, isLocked, needsReply }: Conversation): BadgeProps 
 
 interface ConversationRowProps {
   conversation: Conversation;
-  today: string;
   onPress(): void;
 }
 
-export function ConversationRow({ conversation, today, onPress }: ConversationRowProps) {
+export function ConversationRow({ conversation, onPress }: ConversationRowProps) {
   const { t } = useTranslation();
   const { formatTimestamp, formatList } = useFormat();
   const name = useCounterpartName(conversation);
   const preview = usePreview(conversation).replace(/\s*\n\s*/g, ' ');
   const badge = useStatusBadge(conversation);
-  const time = formatTimestamp(conversation.lastMessageAt, today);
+  const time = formatTimestamp(conversation.lastMessageAt, useToday());
   const { unreadCount } = conversation;
   const hasUnread = unreadCount > 0;
   const unreadLabel = hasUnread ? t('chat.list.unread', { unreadCount }) : '';

@@ -5,7 +5,7 @@ import {
   type MessageType,
 } from '@flyerhq/react-native-chat-ui';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type NativeScrollEvent, type ViewProps } from 'react-native';
 import { MessageBubble } from './MessageBubble';
 import { MessageSheet } from './MessageSheet';
 import { RefusalActions } from './RefusalActions';
@@ -56,6 +56,7 @@ const LIST_PROPS: ChatProps['flatListProps'] = {
   contentContainerStyle: { flexGrow: 1, paddingVertical: 8 },
   initialNumToRender: 16,
   windowSize: 9,
+  scrollEventThrottle: 50,
   keyboardShouldPersistTaps: 'handled',
   // A new message does not move the older ones that the user is reading.
   maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
@@ -69,14 +70,24 @@ interface MessageListProps {
   bottom: ReactNode;
   /** Stays below the list. */
   panel: ReactNode;
-  onTopReached(): void;
+  onNearTop(): void;
 }
 
-export function MessageList({ timeline, top, bottom, panel, onTopReached }: MessageListProps) {
+export function MessageList({ timeline, top, bottom, panel, onNearTop }: MessageListProps) {
   const role = useChatRole();
   const user = useMemo(() => ({ id: role }), [role]);
   const messages = useMemo(() => timeline.rows.map(toChatMessage), [timeline]);
   const [selectedMessage, setSelectedMessage] = useState<MessageType.Any>();
+
+  // chat-ui's onEndReached does not run when a fast scroll arrives exactly at the end.
+  function handleScroll({
+    contentSize,
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const remainingHeight = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    if (remainingHeight < layoutMeasurement.height) onNearTop();
+  }
 
   return (
     <>
@@ -89,9 +100,9 @@ export function MessageList({ timeline, top, bottom, panel, onTopReached }: Mess
         // chat-ui requires this for its own input, which `customBottomComponent` replaces.
         onSendPress={() => {}}
         onMessageLongPress={setSelectedMessage}
-        onEndReached={async () => onTopReached()}
         flatListProps={{
           ...LIST_PROPS,
+          onScroll: ({ nativeEvent }) => handleScroll(nativeEvent),
           // The list is inverted, so its footer is at the top.
           ListFooterComponent: top,
           ListHeaderComponent: (

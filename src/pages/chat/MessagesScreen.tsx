@@ -4,13 +4,10 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
-import { ErrorState, QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useToday } from '../../hooks/useServerTime';
 import { useUser } from '../../hooks/useUser';
 import { NotificationOffer } from '../notifications/NotificationOffer';
 import { ConversationRow } from './ConversationRow';
@@ -59,45 +56,22 @@ function ListHeader() {
 
 function ConversationList({ filter }: { filter: Filter }) {
   const navigation = useAppNavigation();
-  const today = useToday();
-  const countsQuery = useConversationCounts();
   const query = useConversationList(filter);
-  const conversations = query.data?.pages.flatMap(({ items }) => items) ?? [];
-
-  function fetchNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  const footer = query.isFetchNextPageError ? (
-    <ErrorState error={query.error} onRetry={fetchNextPage} />
-  ) : (
-    <Skeleton>
-      <SkeletonRows count={1} />
-    </Skeleton>
-  );
+  const hasConversations = Boolean(query.data?.pages[0]?.items.length);
 
   return (
-    <QueryView query={query}>
-      {() => (
-        <List
-          data={conversations}
-          extraData={today}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <ConversationRow
-              conversation={item}
-              today={today}
-              onPress={() => navigation.navigate('Chat', { conversationId: item.id })}
-            />
-          )}
-          ListHeaderComponent={conversations.length > 0 ? ListHeader : null}
-          ListEmptyComponent={<EmptyConversations filter={filter} />}
-          ListFooterComponent={query.hasNextPage ? <View className="pt-3">{footer}</View> : null}
-          onEndReached={fetchNextPage}
-          onRefresh={() => Promise.all([query.refetch(), countsQuery.refetch()])}
+    <PagedList
+      query={query}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <ConversationRow
+          conversation={item}
+          onPress={() => navigation.navigate('Chat', { conversationId: item.id })}
         />
       )}
-    </QueryView>
+      ListHeaderComponent={hasConversations ? ListHeader : null}
+      ListEmptyComponent={<EmptyConversations filter={filter} />}
+    />
   );
 }
 

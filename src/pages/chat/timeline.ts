@@ -91,7 +91,8 @@ function hasSameCaption(row: TimelineRow, nextRow: TimelineRow): boolean {
 
 /** Orders the stored and the unsent messages, and places the day and interview markers. */
 export function buildTimeline(input: TimelineInput): Timeline {
-  const { history, interviews } = input;
+  const { history } = input;
+  const interviews = history ? input.interviews : [];
   const oldestMessage = history && hasOlderMessages(history) ? history.messages[0] : undefined;
   let pendingInterviews = interviews.filter(
     ({ createdAt }) => !oldestMessage || Date.parse(createdAt) > Date.parse(oldestMessage.sentAt),

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isTransientFailure } from '../../api/errors';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import {
   fetchHistory,
@@ -19,7 +20,9 @@ function useReadReceipt(conversationId: string, history: MessageHistory | undefi
   const role = useChatRole();
   const isVisible = useIsScreenVisible();
   const isConnected = useStoreValue(chat.isConnected);
-  const { mutate } = api.useMutation('post', '/conversations/{conversationId}/read');
+  const { mutate } = api.useMutation('post', '/conversations/{conversationId}/read', {
+    retry: (failureCount, error) => failureCount < 3 && isTransientFailure(error),
+  });
   const sequence = history?.messages
     .filter((message) => message.senderRole !== role && message.readAt === null)
     .filter((message) => message.sequence <= history.syncedSequence)
