@@ -75,9 +75,13 @@ export class Phone {
     return phone;
   }
 
-  /** Locates visible text. Screens lower in the stack stay in the DOM, hidden. */
+  /** Locates visible text. Covered screens and inactive tabs stay in the DOM. */
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page
+      .getByText(text, { exact: true })
+      .and(exposedElements)
+      .filter({ visible: true });
   }
 
   getButton(name: string | RegExp): Locator {

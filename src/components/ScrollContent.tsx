@@ -24,6 +24,7 @@ interface ScrollContentProps {
 export function ScrollContent({
   children,
   onRefresh,
+  onScroll,
   isCentered = false,
   ref,
 }: ScrollContentProps) {
@@ -31,6 +32,7 @@ export function ScrollContent({
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
