@@ -75,7 +75,7 @@ test('issues gifts from Attendees for a visitor without a phone', async ({ serve
 
   await staffPhone.openTab('Attendees');
   await staffPhone.getText('Haruka Mizuno').click();
-  await staffPhone.pressButton(/exit/i);
+  await staffPhone.pressButton('Record exit');
   await selectBrands(staffPhone, ['Kiso Pay']);
   await staffPhone.pressButton('Issue');
 

@@ -180,7 +180,7 @@ test('gifts and manual exit', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: visit.staff });
   await phone.openTab('Attendees');
   await phone.getText('Haruka Mizuno').click();
-  await phone.pressButton(/exit/i);
+  await phone.pressButton('Record exit');
   await selectBrands(phone, ['Kiso Pay']);
   await captureScreen(phone, 'manual-exit', phone.getButton('Issue'));
   await phone.pressButton('Issue');
@@ -215,7 +215,7 @@ test('points and gifts in dark Japanese', async ({ server, openPhone }) => {
 
   await staffPhone.openTab('来場者');
   await staffPhone.getText('勅使河原 さくら子').click();
-  await staffPhone.pressButton(/退場/);
+  await staffPhone.pressButton('退場を記録する');
   await captureScreen(staffPhone, 'manual-exit-ja', staffPhone.getButton('発行する'));
   await staffPhone.restartApp();
 

@@ -8,11 +8,13 @@ export const en = {
   issue: 'Issue',
   recordExit: 'Record exit',
   next: 'Next visitor',
+  scanAgain: 'Scan again',
+  offline: "You're offline. Exits need a connection.",
   deletedAccount: 'Deleted account',
   unconfirmed: 'No answer yet. Try again to see the outcome. Nothing is ever issued twice.',
   outcomes: {
     issued: { title: 'Gifts issued', message: "The codes are in the visitor's app." },
-    recorded: { title: 'Exit recorded', message: 'Thank the visitor for coming.' },
+    recorded: { title: 'Exit recorded', message: 'The exit is on record, with no gifts to issue.' },
     pending: {
       title: 'Gifts pending',
       message: 'The exit is recorded and the visitor can leave. Retry now, or later from Gifts.',
@@ -79,12 +81,17 @@ export const ja: Translation<typeof en> = {
   issue: '発行する',
   recordExit: '退場を記録',
   next: '次の方へ',
+  scanAgain: 'もう一度読み取る',
+  offline: 'オフラインです。退場の手続きには通信が必要です。',
   deletedAccount: '退会済みのアカウント',
   unconfirmed:
     '応答がありません。もう一度押すと結果を確認できます。二重に発行されることはありません。',
   outcomes: {
     issued: { title: '発行しました', message: 'コードは来場者のアプリに届いています。' },
-    recorded: { title: '退場を記録しました', message: 'ご来場のお礼をお伝えください。' },
+    recorded: {
+      title: '退場を記録しました',
+      message: '退場は記録済みです。発行するギフトはありません。',
+    },
     pending: {
       title: 'ギフト発行待ち',
       message: '退場は記録済みで、お帰りいただけます。再試行は「ギフト」からもできます。',

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { FailureBanner } from '../../components/Banner';
+import { Banner, FailureBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Reveal } from '../../components/Reveal';
 import { Scanner } from '../../components/scanner/Scanner';
 import { Text } from '../../components/Text';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ConfirmationFailure } from './ConfirmationFailure';
 import { ExitDetails } from './ExitDetails';
@@ -49,7 +50,7 @@ function ScanCard({ scan }: { scan: ReturnType<typeof useExitScan> }) {
     return (
       <ExitResultCard
         result={result}
-        dismissLabel={t('exitScan.next')}
+        dismissLabel={'exit' in result ? t('exitScan.next') : t('exitScan.scanAgain')}
         onChange={scan.showResult}
         onDismiss={scan.dismissScan}
       />
@@ -84,6 +85,7 @@ function ScanCard({ scan }: { scan: ReturnType<typeof useExitScan> }) {
 export function ExitScannerScreen() {
   const { t } = useTranslation();
   const scan = useExitScan();
+  const isOnline = useIsOnline();
 
   return (
     <Scanner
@@ -95,6 +97,7 @@ export function ExitScannerScreen() {
       isPaused={scan.isActive}
       onScan={scan.startScan}
     >
+      {!scan.isActive && !isOnline && <Banner icon="offline" message={t('exitScan.offline')} />}
       {scan.isActive && (
         <Reveal key={scan.result?.result}>
           <ScanCard scan={scan} />

@@ -9,7 +9,7 @@ import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services/services';
-import { STAFF_GIFT_QUERY_OPTIONS } from './usePendingRedemptions';
+import { useStaffQueryOptions } from '../attendees/useStaffQueryOptions';
 
 function Figure({ label, value }: { label: string; value: number }) {
   const { formatNumber } = useFormat();
@@ -67,7 +67,7 @@ export function GiftTotals({ fairId }: { fairId: string }) {
     'get',
     '/fairs/{fairId}/gift-totals',
     { params: { path: { fairId } } },
-    STAFF_GIFT_QUERY_OPTIONS,
+    useStaffQueryOptions(),
   );
 
   return (

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { CHECKED_IN_ATTENDEE } from '../../../test/attendeeSamples';
 import { SERVER_TIME, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, STAFF } from '../../../test/samples';
 import type { Schemas } from '../../api/types';
-
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const BRAND = { id: 'brand-1', name: 'Kiso Pay' };
 
@@ -54,7 +53,7 @@ async function scanExitCode(routes: FakeRoutes) {
   return app;
 }
 
-async function pressButton(name: string) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -145,4 +144,28 @@ test('removes a redemption from the list after a successful retry', async () => 
   await pressButton('Retry');
 
   expect(await screen.findByText('Nothing is pending')).toBeOnTheScreen();
+});
+
+test('sends the brands that staff chose for a visitor without a phone', async () => {
+  const exitRoute = 'POST /reservations/reservation-1/exits';
+  const { network } = await openTab('Attendees', {
+    'POST /fairs/fair-1/attendees/search': { items: [CHECKED_IN_ATTENDEE], nextCursor: null },
+    'GET /reservations/reservation-1/exit-preview': {
+      ...EXIT,
+      isCheckedIn: true,
+      balance: 500,
+      giftUnitCount: 1,
+      activeBrands: [BRAND],
+      exitedAt: null,
+    },
+    [exitRoute]: { result: 'ok', exit: buildConfirmedExit('issued') },
+  });
+  await pressButton(/Haruka Mizuno/);
+  await pressButton('Record exit');
+
+  fireEvent.press(await screen.findByRole('radio', { name: BRAND.name }));
+  await pressButton('Issue');
+  await screen.findByText('Gifts issued');
+
+  expect(network.getRequests(exitRoute)[0].body).toMatchObject({ brands: [BRAND.id] });
 });

@@ -6,12 +6,9 @@ import { showToast } from '../../components/Toast';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useServices } from '../../services/services';
 
-const GC_TIME_MS = 5 * 60 * 1000;
-
-export const STAFF_GIFT_QUERY_OPTIONS = {
-  gcTime: GC_TIME_MS,
-  meta: { invalidateOn: ['exit.changed'], isPersisted: false },
-} as const;
+// The socket can be down, and the tab's badge needs the count on every staff screen.
+const POLL_INTERVAL_MS = 60_000;
+const CACHE_TIME_MS = 5 * 60 * 1000;
 
 export function usePendingRedemptions() {
   const { api } = useServices();
@@ -20,7 +17,9 @@ export function usePendingRedemptions() {
     '/redemptions/pending',
     {},
     {
-      ...STAFF_GIFT_QUERY_OPTIONS,
+      gcTime: CACHE_TIME_MS,
+      refetchInterval: POLL_INTERVAL_MS,
+      meta: { invalidateOn: ['exit.changed'], isPersisted: false },
       initialPageParam: null,
       getNextPageParam: ({ nextCursor }) => nextCursor,
     },

@@ -27,7 +27,8 @@ function useNextAction({ fair, balance, hasEnded }: BalanceCardProps): FeaturedA
   }
   if (hasEnded) return undefined;
   if (fair.reservation?.status === 'checked_in') {
-    return { label: t('points.actions.leave'), icon: 'exit', onPress: open('Exit') };
+    const label = t(`points.actions.${fair.reservation.exitedAt ? 'exitDetails' : 'leave'}`);
+    return { label, icon: 'exit', onPress: open('Exit') };
   }
   if (fair.reservation?.status === 'reserved') {
     return { label: t('points.actions.checkInCode'), icon: 'qrCode', onPress: open('CheckInCode') };

@@ -50,7 +50,7 @@ export function ExitOutcome({ state, confirmedAt, redemption, onExitAgain }: Exi
         {redemption && <RedemptionCard redemption={redemption} />}
         <RowGroup>
           <ListRow
-            icon="coin"
+            icon="star"
             title={t('points.exit.remainingBalance')}
             trailing={<Text isTabular>{t('points.pointCount', { points: state.balance })}</Text>}
           />

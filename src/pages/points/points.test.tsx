@@ -146,7 +146,7 @@ test('requires a brand for every unit', async () => {
 
   fireEvent.press((await screen.findAllByRole('radio', { name: BRAND.name }))[0]);
 
-  expect(screen.getByRole('button', { name: 'Choose 1 more gift' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: '1 gift left to choose' })).toBeDisabled();
 });
 
 test('shows an exit code with zero units', async () => {

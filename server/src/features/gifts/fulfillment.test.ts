@@ -65,6 +65,17 @@ test('issues a pending redemption on retry without a second debit', async ({ ser
   expect((await getPoints(scenario)).balance).toBe(100);
 });
 
+test('enqueues a push when a retry delivers the codes', async ({ server }) => {
+  const scenario = await createExitScenario(server, 500);
+  const redemptionId = await createPendingRedemption(server, scenario);
+  await server.runJobs();
+
+  await retryRedemption(scenario, redemptionId);
+
+  const { rows } = await server.pool.query('SELECT task_identifier FROM graphile_worker.jobs');
+  expect(rows).toEqual([{ task_identifier: 'send_push' }]);
+});
+
 test('does not call the provider for a retry of an issued redemption', async ({ server }) => {
   const scenario = await createExitScenario(server, 500);
   const { exit } = await exitFair(scenario);

@@ -52,14 +52,16 @@ export async function fulfillRedemption(
   const redemption = await getRedemption(pool, redemptionId);
 
   if (redemption.status === 'pending') {
+    let wasDelayed = false;
     try {
       const codes = await requestCodes(giftProvider, redemption);
-      await saveIssuedCodes(pool, redemptionId, codes, clock.now());
+      wasDelayed = await saveIssuedCodes(pool, redemptionId, codes, clock.now());
     } catch (err) {
       logger.warn({ err, redemptionId }, 'Redemption stays pending');
       await saveProviderFailure(pool, redemptionId, classifyFailure(err));
     }
-    await dispatchExitUpdates(dependencies, redemption, { hasPush: false });
+    // The seeker has probably left by the time that delayed codes arrive.
+    await dispatchExitUpdates(dependencies, redemption, { hasPush: wasDelayed });
   }
   return getStaffExit(pool, redemption.exitRequestId);
 }

@@ -26,18 +26,21 @@ export async function getRedemption(
   return redemption;
 }
 
+/** Returns true if this call issued a redemption whose earlier provider call had failed. */
 export async function saveIssuedCodes(
   database: Database,
   redemptionId: string,
   codes: string[],
   now: Date,
-): Promise<void> {
-  await queryRows(
+): Promise<boolean> {
+  const row = await queryOptionalRow<{ wasDelayed: boolean }>(
     database,
     `UPDATE gift_redemptions SET status = 'issued', codes = $2, issued_at = $3
-     WHERE id = $1 AND status = 'pending'`,
+     WHERE id = $1 AND status = 'pending'
+     RETURNING pending_reason <> 'no_response' AS "wasDelayed"`,
     [redemptionId, codes, now],
   );
+  return row?.wasDelayed ?? false;
 }
 
 export interface ProviderFailure {
