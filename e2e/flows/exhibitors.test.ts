@@ -44,7 +44,7 @@ test("a saved company and its note reach the seeker's other phone", async ({
   await phone.openTab('Exhibitors');
 
   await getHearts(phone, 'Save 株式会社豊川精機製作所').click();
-  await phone.getText('Kisogawa Precision').click();
+  await phone.getButton(/Kisogawa Precision/).click();
   await phone.pressButton(/Add a private note/);
   await phone.getField('Your private note').fill('Ask about night shifts');
   await phone.pressButton('Save note');
@@ -105,4 +105,58 @@ test('a list of 250 exhibitors mounts only the rows near the screen', async ({
   }).toPass();
 
   expect(await getHearts(phone).count()).toBeLessThan(25);
+});
+
+test('fast typing and deleting in a list of 250 ends with the right results', async ({
+  server,
+  openPhone,
+}) => {
+  await createExhibitors(server, await createFair(server), 250);
+  const phone = await openPhone({ user: await createSeeker(server) });
+  await phone.openTab('Exhibitors');
+  const searchField = phone.getField('Search by name');
+
+  for (const text of ['kisogawa', 'nagara xyz', 'seto ceramics']) {
+    await searchField.pressSequentially(text, { delay: 15 });
+    for (const key of Array(text.length).fill('Backspace')) await searchField.press(key);
+  }
+  await searchField.pressSequentially('isewan');
+
+  await expect(phone.getText('7 of 250')).toBeVisible();
+});
+
+test("Home's saved count opens the saved companies, whatever was searched before", async ({
+  server,
+  openPhone,
+}) => {
+  await seedDatabase(server);
+  const phone = await openPhone({ user: await createSeeker(server) });
+  await phone.openTab('Exhibitors');
+  await getHearts(phone, 'Save Kisogawa Precision').click();
+  await phone.getField('Search by name').fill('nagara');
+
+  await phone.openTab('Home');
+  await phone.pressButton(/^1 saved/);
+
+  await expect(phone.getField('Search by name')).toHaveValue('');
+  await expect(getHearts(phone)).toHaveCount(1);
+  await expect(getHearts(phone, 'Save Kisogawa Precision')).toBeChecked();
+});
+
+test('a filter that is set far down the list shows its first result', async ({
+  server,
+  openPhone,
+}) => {
+  await seedDatabase(server);
+  const phone = await openPhone({ user: await createSeeker(server) });
+  await phone.openTab('Exhibitors');
+  await getHearts(phone, 'Save Kisogawa Precision').hover();
+  await phone.page.mouse.wheel(0, 4000);
+  await expect(phone.getField('Search by name')).not.toBeInViewport();
+
+  await phone.pressButton('Filters');
+  await toggleFilter(phone, /^Matches me Hiring/);
+  await phone.pressButton('Show 7 companies');
+
+  await expect(phone.getText('Kisogawa Precision')).toBeInViewport();
 });

@@ -32,8 +32,8 @@ async function saveBooth(server: TestServer, user: TestUser, boothNo: string, no
 async function createVisitor(server: TestServer, note: string) {
   await seedDatabase(server);
   const user = await createSeeker(server);
-  const exhibit = await saveBooth(server, user, 'A-02', note);
-  for (const boothNo of ['A-04', 'A-09', 'B-11']) await saveBooth(server, user, boothNo);
+  const exhibit = await saveBooth(server, user, 'A-04', note);
+  for (const boothNo of ['A-07', 'A-09', 'B-11']) await saveBooth(server, user, boothNo);
   await createCheckedInReservation(server, user, { id: exhibit.fairId });
   await createInterview(server, user, exhibit);
   return user;
@@ -88,7 +88,9 @@ test('exhibitors before the fair', async ({ server, openPhone }) => {
 });
 
 test('exhibitors on the fair day', async ({ server, openPhone }) => {
-  const phone = await openPhone({ user: await createVisitor(server, 'Ask about the new line.') });
+  const phone = await openPhone({
+    user: await createVisitor(server, 'Ask which plant I would join.'),
+  });
   await phone.openTab('Exhibitors');
   await captureScreen(phone, 'exhibitors-fair-day', phone.getText('All companies'));
 
@@ -141,7 +143,7 @@ test('a company that is withdrawn while it is open', async ({ server, openPhone 
 });
 
 test('exhibitors in dark Japanese', async ({ server, openPhone }) => {
-  const user = await createVisitor(server, '新城工場への配属の可能性と、残業時間の実績を聞く');
+  const user = await createVisitor(server, '江南工場への配属の可能性と、残業時間の実績を聞く');
   const phone = await openPhone({ user, ...SMALL_DARK_JAPANESE });
   await phone.openTab('出展企業');
   await captureScreen(phone, 'exhibitors-ja', phone.getText('すべての企業'));

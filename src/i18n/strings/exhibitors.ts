@@ -62,7 +62,7 @@ export const en = {
   match: {
     short: 'Match',
     long: 'Matches you',
-    reason: '{{jobType}} and {{prefecture}} are both among your desired jobs and areas.',
+    reason: 'Your profile asks for {{jobType}} in {{prefecture}}.',
     explanation: 'Hiring for your desired jobs and areas',
     privacy: "Matches are worked out on your phone. Companies can't see them.",
   },
@@ -123,6 +123,7 @@ export const en = {
     progress: '{{metCount}} of {{totalCount}} met',
     hint: 'Save companies to line up their booths here.',
     met: 'Met',
+    metAt: 'Met at {{boothNo}}',
     notMet: 'Not met yet',
   },
 };
@@ -250,6 +251,7 @@ export const ja: Translation<typeof en> = {
     progress: '{{totalCount}}社中{{metCount}}社と面談済み',
     hint: '企業を保存すると、ブース順に並びます。',
     met: '面談済み',
+    metAt: '{{boothNo}} 面談済み',
     notMet: '未訪問',
   },
 };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +18,9 @@ import { CompanySkeleton } from './Skeletons';
 import { useCompanyDetail } from './useCompanyDetail';
 import { useNoteEditor } from './useNoteEditor';
 import { useSavedNotes } from './useSavedCompanies';
+
+// The scroll offset at which the company's name has left the screen.
+const NAME_HIDDEN_OFFSET = 48;
 
 function UnavailableState() {
   const { t } = useTranslation();
@@ -43,17 +47,22 @@ export function CompanyDetailScreen({ route }: ScreenProps<'CompanyDetail'>) {
   const detail = useCompanyDetail(companyId, fairId);
   const note = useSavedNotes().get(companyId);
   const noteEditor = useNoteEditor(companyId, note ?? '');
+  const [isNameHidden, setIsNameHidden] = useState(false);
+  const title = isNameHidden ? detail.data?.company.name : undefined;
   const saveButton = detail.data && <SaveButton company={detail.data.company} note={note} />;
 
   return (
-    <Screen header={<ScreenHeader leading="back" trailing={saveButton} />}>
+    <Screen header={<ScreenHeader leading="back" title={title} isCompact trailing={saveButton} />}>
       {detail.isUnavailable ? (
         <UnavailableState />
       ) : (
         <QueryView query={detail} skeleton={<CompanySkeleton />}>
           {({ company, jobPostings }) => (
             <>
-              <ScrollContent onRefresh={detail.refetch}>
+              <ScrollContent
+                onRefresh={detail.refetch}
+                onScroll={(offsetY) => setIsNameHidden(offsetY > NAME_HIDDEN_OFFSET)}
+              >
                 <CompanyIntroduction company={company} exhibit={detail.exhibit} />
                 <LocalRootsCard company={company} jobPostings={jobPostings} />
                 <NoteCard editor={noteEditor} />

@@ -31,7 +31,8 @@ export function NoExhibitsState({ fair }: { fair: Schemas['Fair'] }) {
 
 export function NoResultsState({ search }: { search: ExhibitorSearch }) {
   const { t } = useTranslation();
-  const reason = search.filters.isSaved && !search.hasSavedExhibitor ? 'noneSaved' : 'noResults';
+  const reason =
+    search.appliedFilters.isSaved && !search.hasSavedExhibitor ? 'noneSaved' : 'noResults';
 
   return (
     <EmptyState

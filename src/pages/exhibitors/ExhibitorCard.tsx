@@ -54,7 +54,6 @@ export const ExhibitorCard = memo(function ExhibitorCard({
           </View>
         </View>
         <View className="flex-row flex-wrap gap-1.5">
-          {isMet && <Badge label={t('exhibitors.visits.met')} tone="success" icon="check" />}
           {getRootBadges(company, t).map((badge, index) => (
             <Badge key={index} {...badge} />
           ))}
@@ -74,7 +73,12 @@ export const ExhibitorCard = memo(function ExhibitorCard({
           <Text variant="caption" color="secondary">
             {salary ? `${jobCount} · ${salary}` : jobCount}
           </Text>
-          <Text variant="captionBold">{t('exhibitors.booth', { boothNo })}</Text>
+          <View className="flex-row items-center gap-1">
+            {isMet && <Icon name="check" size={16} color="success" isFilled />}
+            <Text variant="captionBold" color={isMet ? 'success' : 'foreground'}>
+              {t(isMet ? 'exhibitors.visits.metAt' : 'exhibitors.booth', { boothNo })}
+            </Text>
+          </View>
         </View>
       </TouchableCard>
       <View className="absolute right-1.5 top-[18px]">

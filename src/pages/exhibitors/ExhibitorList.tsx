@@ -16,6 +16,10 @@ import { ResultBar } from './ResultBar';
 import type { ExhibitorSearch } from './useExhibitorSearch';
 import { VisitStrip } from './VisitStrip';
 
+function getEntryKey({ id }: ExhibitorEntry): string {
+  return id;
+}
+
 interface ExhibitorListProps {
   fair: Schemas['Fair'];
   search: ExhibitorSearch;
@@ -24,13 +28,13 @@ interface ExhibitorListProps {
 
 export function ExhibitorList({ fair, search, onRefresh }: ExhibitorListProps) {
   const { t } = useTranslation();
-  const { filters, results, savedNotes } = search;
+  const { filters, appliedFilters, results, savedNotes } = search;
   const isFairDay = useToday() === fair.date && fair.status !== 'cancelled';
   const listRef = useRef<FlashListRef<ExhibitorEntry>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters, fair.id]);
+  }, [appliedFilters, fair.id]);
 
   const renderItem = useCallback(
     ({ item }: { item: ExhibitorEntry }) => (
@@ -43,7 +47,7 @@ export function ExhibitorList({ fair, search, onRefresh }: ExhibitorListProps) {
     <List
       ref={listRef}
       data={results}
-      keyExtractor={({ id }) => id}
+      keyExtractor={getEntryKey}
       renderItem={renderItem}
       onRefresh={onRefresh}
       ListEmptyComponent={<NoResultsState search={search} />}
@@ -57,7 +61,7 @@ export function ExhibitorList({ fair, search, onRefresh }: ExhibitorListProps) {
             />
           </View>
           <FilterChips search={search} />
-          {isFairDay && !hasActiveFilter(filters) && <VisitStrip fairId={fair.id} />}
+          {isFairDay && !hasActiveFilter(appliedFilters) && <VisitStrip fairId={fair.id} />}
           <ResultBar search={search} />
         </View>
       }

@@ -14,7 +14,7 @@ export function ResultBar({ search }: { search: ExhibitorSearch }) {
   const { t } = useTranslation();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const { results, totalCount, sortOrder } = search;
-  const isFiltered = hasActiveFilter(search.filters);
+  const isFiltered = hasActiveFilter(search.appliedFilters);
   const sortLabel = t(`exhibitors.sort.${sortOrder}`);
 
   return (

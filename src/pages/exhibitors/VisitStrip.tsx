@@ -39,7 +39,7 @@ export function VisitStrip({ fairId }: { fairId: string }) {
               className="min-h-[52px] flex-row items-center gap-2 rounded-control bg-surface py-1 pl-2.5 pr-3.5"
             >
               <VisitMark isMet={visit.isMet} />
-              <View className="max-w-[132px]">
+              <View className="max-w-[96px]">
                 <Text variant="captionBold">{visit.boothNo}</Text>
                 <Text variant="caption" color="secondary" numberOfLines={1}>
                   {visit.companyName}

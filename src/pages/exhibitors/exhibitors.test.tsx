@@ -104,10 +104,11 @@ test('offers all companies when nothing matches the search', async () => {
 
 test('counts the results of a facet value under the other filters', async () => {
   await openExhibitors();
+  await screen.findByLabelText('Search by name');
   await pressButton('Filters');
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Matches me.*Hiring/ }));
+  fireEvent.press(await screen.findByText('Hiring for your desired jobs and areas'));
 
-  await pressButton(/Industry.*Any/);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Industry' }).at(-1));
 
   expect(await screen.findByRole('checkbox', { name: /IT services/ })).toHaveTextContent(/0$/);
   expect(screen.getByRole('checkbox', { name: /Manufacturing/ })).toHaveTextContent(/1$/);
@@ -166,7 +167,9 @@ test.each(['¥4.4M–6.2M a year', 'From ¥3.8M a year', 'Up to ¥4.0M a year', 
 test('says why a posting matches', async () => {
   await openCompany();
 
-  expect(screen.getByText(/^Mechanical engineering and Aichi are both/)).toBeOnTheScreen();
+  expect(
+    screen.getByText('Your profile asks for Mechanical engineering in Aichi.'),
+  ).toBeOnTheScreen();
 });
 
 test('keeps a note whose save failed', async () => {

@@ -1,9 +1,13 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Schemas } from '../../api/types';
+import { useDebounce } from '../../hooks/useDebounce';
 import { useUser } from '../../hooks/useUser';
 import { createEntries, sortEntries, type SortOrder } from './exhibitorEntries';
 import { filterEntries, listFacetValues, NO_FILTERS, type Facet, type Filters } from './filters';
 import { useSavedNotes } from './useSavedCompanies';
+
+// Long enough for a keystroke or a tap to paint before the rows do, and too short to notice.
+const FILTER_DELAY_MS = 80;
 
 export type ExhibitorSearch = ReturnType<typeof useExhibitorSearch>;
 
@@ -16,8 +20,9 @@ export function useExhibitorSearch(
   const { profile } = useUser();
   const savedNotes = useSavedNotes();
   const [chosenOrder, setSortOrder] = useState<SortOrder>();
-  // A keystroke paints the search field first, and the rows in a render that the next can interrupt.
-  const appliedFilters = useDeferredValue(filters);
+  // Not useDeferredValue: FlashList changes its layout state while it renders, and crashes if React
+  // then abandons that render.
+  const appliedFilters = useDebounce(filters, FILTER_DELAY_MS);
   const sortOrder = chosenOrder ?? (appliedFilters.isSaved ? 'booth' : 'match');
 
   const entries = useMemo(() => createEntries(exhibits ?? [], profile), [exhibits, profile]);
@@ -29,6 +34,8 @@ export function useExhibitorSearch(
 
   return {
     filters,
+    /** The filters that `results` reflects, which follow `filters` after a short delay. */
+    appliedFilters,
     sortOrder,
     results,
     savedNotes,
