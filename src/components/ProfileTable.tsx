@@ -5,14 +5,23 @@ import { useFormat } from '../i18n/useFormat';
 import { Text } from './Text';
 
 // A longer value gets the full width under its label instead of a narrow right-aligned column.
-const MAX_INLINE_LENGTH = 60;
+const MAX_INLINE_WIDTH = 60;
+// A wider name and kana name get a line each, so that neither breaks in the middle.
+const MAX_NAME_WIDTH = 30;
+
+/** Estimates the width of `text` in Latin letters. A Japanese character is twice as wide. */
+function estimateWidth(text: string): number {
+  return [...text].reduce((width, character) => width + (character < '\u3000' ? 1 : 2), 0);
+}
 
 /** Every field of a profile or snapshot, in full. Place it on a card or a sheet. */
 export function ProfileTable({ profile }: { profile: Schemas['Profile'] }) {
   const { t } = useTranslation();
   const { formatList } = useFormat();
+  const { name, nameKana } = profile;
+  const inlineName = t('common.profile.nameValue', { name, nameKana });
   const rows = {
-    name: t('common.profile.nameValue', { name: profile.name, nameKana: profile.nameKana }),
+    name: estimateWidth(inlineName) <= MAX_NAME_WIDTH ? inlineName : `${name}\n${nameKana}`,
     birthYear: t('common.profile.yearValue', { year: profile.birthYear }),
     prefecture: t(`enums.prefecture.${profile.prefecture}`),
     currentJob: t('common.profile.jobValue', {
@@ -30,7 +39,7 @@ export function ProfileTable({ profile }: { profile: Schemas['Profile'] }) {
       {(Object.keys(rows) as (keyof typeof rows)[]).map((field) => {
         const value = rows[field];
         if (!value) return null;
-        const isInline = value.length <= MAX_INLINE_LENGTH;
+        const isInline = estimateWidth(value) <= MAX_INLINE_WIDTH;
         return (
           <View key={field} accessible className={isInline ? 'flex-row gap-4' : 'gap-1'}>
             <Text variant="caption" color="secondary">

@@ -35,7 +35,7 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   cardTitle: '来場者に提示',
-  cardSubtitle: '5分ごとに更新されます',
+  cardSubtitle: '5分ごとに更新',
   booth: 'ブース {{boothNo}}',
   offline: 'オフラインです。コードの更新には通信が必要です。',
   expired: '通信を回復するか、他の担当者の端末でコードを表示してください。',

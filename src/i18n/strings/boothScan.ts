@@ -61,7 +61,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  title: 'ブースをスキャン',
+  title: 'スキャン',
   subtitle: '1社と面談するごとに{{points}}pt',
   hint: '採用担当者のコードにカメラを向けてください。',
   privacy: '内容を確認して同意するまで、何も送信されません。',
@@ -80,7 +80,7 @@ export const ja: Translation<typeof en> = {
     exhibit_not_visible: 'このブースは未公開です',
     fair_not_active: 'このフェアは開催時間外です',
     not_checked_in: '先に受付をお済ませください',
-    fair_mismatch: '別のフェアのブースです',
+    fair_mismatch: '別のフェアです',
   },
   refusalMessages: {
     invalid_code: '採用担当者のMeguriアプリに表示されるブースコードを読み取ってください。',
@@ -104,18 +104,18 @@ export const ja: Translation<typeof en> = {
   },
   unlocked: {
     title: 'チャット開始',
-    message: '{{company}}にプロフィールを送信しました。いつでもメッセージを送れます。',
+    message: '{{company}}にプロフィールを送信しました。',
     balance: '{{balance}} pt',
-    giftEarned: 'ギフトを1つ獲得しました',
+    giftEarned: 'ギフトを1つ獲得',
     giftProgress_one: 'あと1社でギフト獲得',
     giftProgress_other: 'あと{{count}}社でギフト獲得',
     nextBooth: '次の訪問先 · ブース {{boothNo}}',
   },
   shared: {
-    title: 'プロフィールを送った企業',
+    title: 'プロフィール送信先',
     explanation:
       '各企業には送信時点のプロフィールが届いています。その後の編集は反映されず、アカウントを削除すると消去されます。',
-    sentAt: '{{date}}{{time}} 送信',
+    sentAt: '{{date}}{{time}}',
     emptyTitle: 'まだどの企業にも送っていません',
     emptyMessage: 'ブースコードを読み取り、送信に同意した企業にのみ届きます。',
   },

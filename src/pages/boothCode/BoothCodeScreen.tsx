@@ -8,15 +8,15 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useToday } from '../../hooks/useServerTime';
 import { useUser } from '../../hooks/useUser';
-import { useFormat } from '../../i18n/useFormat';
 import { getBoothState, selectBooth } from './boothState';
 import { NoFairToday } from './NoFairToday';
 import { TodayBooth } from './TodayBooth';
 import { useCompanyExhibits } from './useCompanyExhibits';
+import { useFormatExhibitLabel } from './useFormatExhibitLabel';
 
 export function BoothCodeScreen() {
   const { t } = useTranslation();
-  const { formatFairLabel } = useFormat();
+  const formatExhibitLabel = useFormatExhibitLabel();
   const { companyName } = useUser();
   const today = useToday();
   const query = useCompanyExhibits();
@@ -29,7 +29,7 @@ export function BoothCodeScreen() {
     <FairSwitcher
       fairs={todayExhibits.map(({ fair }) => fair)}
       selectedFairId={exhibit.fair.id}
-      label={formatFairLabel(exhibit.fair, 'full')}
+      label={formatExhibitLabel(exhibit)}
       onSelect={setSelectedFairId}
     />
   ) : (

@@ -8,8 +8,8 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useToday } from '../../hooks/useServerTime';
 import { useUser } from '../../hooks/useUser';
-import { useFormat } from '../../i18n/useFormat';
 import { useCompanyExhibits } from '../boothCode/useCompanyExhibits';
+import { useFormatExhibitLabel } from '../boothCode/useFormatExhibitLabel';
 import { CandidateList } from './CandidateList';
 import { NoCandidates } from './NoCandidates';
 
@@ -27,7 +27,7 @@ function selectExhibit(exhibits: Exhibit[], selectedFairId?: string): Exhibit | 
 
 export function CandidatesScreen() {
   const { t } = useTranslation();
-  const { formatFairLabel, formatNumber } = useFormat();
+  const formatExhibitLabel = useFormatExhibitLabel();
   const { companyName } = useUser();
   const today = useToday();
   const query = useCompanyExhibits();
@@ -37,19 +37,11 @@ export function CandidatesScreen() {
     .sort((first, second) => second.fair.date.localeCompare(first.fair.date));
   const exhibit = selectExhibit(exhibits, selectedFairId);
 
-  function formatSubtitle({ fair, candidateCount }: Exhibit): string {
-    if (fair.date !== today) return formatFairLabel(fair, 'withYear');
-    return t('candidates.todaySubtitle', {
-      format: t(`enums.fairFormat.${fair.format}`),
-      candidateCount: formatNumber(candidateCount),
-    });
-  }
-
   const subtitle = exhibit ? (
     <FairSwitcher
       fairs={exhibits.map(({ fair }) => fair)}
       selectedFairId={exhibit.fair.id}
-      label={formatSubtitle(exhibit)}
+      label={formatExhibitLabel(exhibit)}
       onSelect={setSelectedFairId}
     />
   ) : (

@@ -29,7 +29,7 @@ export function StatusPicker({ candidate }: { candidate: Schemas['Candidate'] })
     <View
       role="radiogroup"
       aria-label={t('candidates.detail.status')}
-      className="flex-row flex-wrap gap-2"
+      className="flex-row flex-wrap justify-between gap-y-2"
     >
       {ENUM_VALUES.CandidateStatus.map((status) => {
         const isSelected = status === selectedStatus;
@@ -40,7 +40,7 @@ export function StatusPicker({ candidate }: { candidate: Schemas['Candidate'] })
             role="radio"
             aria-checked={isSelected}
             onPress={() => mutation.mutate({ params: { path: { interviewId } }, body: { status } })}
-            containerClassName="min-w-[45%] grow"
+            containerClassName="min-w-[48.5%]"
             className={`min-h-[44px] flex-row items-center gap-2 rounded-chip border px-3 py-2 ${isSelected ? 'border-primary bg-primary-tint' : 'border-field bg-field'}`}
           >
             <Icon

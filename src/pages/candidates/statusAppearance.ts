@@ -6,7 +6,7 @@ export const STATUS_APPEARANCES: Record<
   Schemas['CandidateStatus'],
   { tone: Tone; icon: IconName }
 > = {
-  new: { tone: 'warning', icon: 'sparkle' },
+  new: { tone: 'warning', icon: 'bell' },
   shortlisted: { tone: 'success', icon: 'star' },
   contacted: { tone: 'teal', icon: 'message' },
   declined: { tone: 'neutral', icon: 'closeCircle' },

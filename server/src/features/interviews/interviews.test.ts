@@ -131,6 +131,15 @@ describe('confirmation', () => {
     ]);
   });
 
+  test('sends the seeker one points push', async ({ server }) => {
+    const { seeker, confirmScan } = await prepareScan(server);
+
+    await confirmScan();
+    await server.runJobs();
+
+    expect(server.pushSender.sent).toMatchObject([{ userId: seeker.id, category: 'points' }]);
+  });
+
   test('publishes nothing for a repeat scan', async ({ server }) => {
     const { confirmScan } = await prepareScan(server);
     await confirmScan();
