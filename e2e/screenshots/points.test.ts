@@ -211,7 +211,7 @@ test('points and gifts in dark Japanese', async ({ server, openPhone }) => {
   await selectBrands(phone, ['長良川']);
   await captureScreen(phone, 'exit-ja', phone.getButton('退場コードを表示'));
   await phone.pressButton('退場コードを表示');
-  await captureScreen(phone, 'exit-code-ja', phone.getText('出口でご提示ください'));
+  await captureScreen(phone, 'exit-code-ja', phone.getText('出口で提示'));
 
   await staffPhone.openTab('来場者');
   await staffPhone.getText('勅使河原 さくら子').click();

@@ -68,14 +68,14 @@ export const en = {
     notIssued_other: "{{count}} still couldn't be issued.",
     deletedNote: 'Nobody can read these codes. Ask the organizer to cancel this gift.',
     emptyTitle: 'Nothing is pending',
-    emptyMessage: "Gifts that couldn't be issued wait here for a retry.",
+    emptyMessage: 'Gifts that need a retry appear here.',
     totals: 'Issued by brand',
   },
 };
 
 export const ja: Translation<typeof en> = {
   title: '退場',
-  subtitle: 'どのフェアの退場コードも読み取れます',
+  subtitle: 'すべてのフェアに対応',
   hint: '来場者の退場コードを読み取ってください',
   checking: 'コードを確認しています…',
   issue: '発行する',

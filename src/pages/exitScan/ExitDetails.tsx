@@ -21,17 +21,17 @@ export function AttendeeHeading({ attendee, unitCount }: AttendeeHeadingProps) {
 
   return (
     <View aria-live="polite" className="gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text variant="heading" className="shrink">
-          {name ?? t('exitScan.deletedAccount')}
-        </Text>
+      <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-1">
+        <View className="min-w-[55%] flex-1">
+          <Text variant="heading">{name ?? t('exitScan.deletedAccount')}</Text>
+          {nameKana !== null && <Text variant="caption">{nameKana}</Text>}
+        </View>
         {unitCount > 0 ? (
           <Badge tone="primary" icon="gift" label={t('points.exit.units', { count: unitCount })} />
         ) : (
           <Badge label={t('points.exit.noGift')} />
         )}
       </View>
-      {nameKana !== null && <Text variant="caption">{nameKana}</Text>}
       <Text variant="caption" color="secondary">
         {`${reservationNumber} · ${formatFairLabel(fair)}`}
       </Text>
