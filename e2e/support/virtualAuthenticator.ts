@@ -1,8 +1,7 @@
 import type { Phone } from './phone.ts';
 
 /** Gives the phone a platform authenticator whose user passes every prompt. */
-export async function addVirtualAuthenticator({ page }: Phone): Promise<void> {
-  const devTools = await page.context().newCDPSession(page);
+export async function addVirtualAuthenticator({ devTools }: Phone): Promise<void> {
   await devTools.send('WebAuthn.enable');
   await devTools.send('WebAuthn.addVirtualAuthenticator', {
     options: {
