@@ -1,4 +1,5 @@
 import { changeFairStatus } from '../../server/src/features/fairs/lifecycle.ts';
+import { createCompany, createExhibit } from '../../server/test/fixtures/companies.ts';
 import { createFair, createReservation } from '../../server/test/fixtures/fairs.ts';
 import { createSeeker } from '../../server/test/fixtures/users.ts';
 import type { TestServer } from '../../server/test/testServer.ts';
@@ -60,4 +61,26 @@ test("Copy address puts the venue's address on the clipboard", async ({ server, 
 
   await expect(phone.getText('Address copied')).toBeVisible();
   expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(fair.venueAddress);
+});
+
+test("the Exhibitors link opens that fair's list", async ({ server, openPhone }) => {
+  const { seeker } = await createReservedFair(server);
+  const laterFair = await createFair(server, { date: '2027-01-30', venueName: 'Gifu Hall' });
+  const company = await createCompany(server);
+  await createExhibit(server, company, laterFair);
+  const phone = await openPhone({ user: seeker });
+  await phone.getText(laterFair.venueName).click();
+
+  await phone.pressButton(/^Exhibitors/);
+
+  await expect(phone.getText(company.name)).toBeVisible();
+});
+
+test("Home's points tile opens the Points tab", async ({ server, openPhone }) => {
+  const { seeker } = await createReservedFair(server);
+  const phone = await openPhone({ user: seeker });
+
+  await phone.getText('0 points').click();
+
+  await expect(phone.page.getByRole('tab', { name: 'Points', selected: true })).toBeVisible();
 });

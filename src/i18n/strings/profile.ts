@@ -34,7 +34,7 @@ export const en = {
   },
   placeholders: {
     name: 'Your full name',
-    nameKana: 'ヤマダ ハナコ',
+    nameKana: 'For example: ヤマダ ハナコ',
     yearsExperience: 'For example: 5',
     skills: "Tools, licences, languages and work you're proud of",
     education: 'School, degree or field of study',
@@ -85,7 +85,7 @@ export const ja: Translation<typeof en> = {
     saved: 'プロフィールを保存しました',
   },
   offline: 'オフラインです。保存には通信が必要です。',
-  selectionCount: '複数選択できます・{{selectedCount}}件選択中',
+  selectionCount: '複数選択可・{{selectedCount}}件選択中',
   decade: '{{decade}}年代',
   sections: {
     personal: '基本情報',

@@ -43,9 +43,12 @@ function ChoiceSheet<Value extends string | number>({
   return (
     <Sheet title={label} onClose={onClose}>
       {isMultiple && (
-        <Text variant="caption" color="secondary" className="-mt-2">
-          {t('profile.selectionCount', { selectedCount: selectedValues.length })}
-        </Text>
+        <View className="-mt-2 flex-row items-center gap-3">
+          <Text variant="caption" color="secondary" aria-live="polite" className="flex-1">
+            {t('profile.selectionCount', { selectedCount: selectedValues.length })}
+          </Text>
+          <Button label={t('common.done')} isCompact onPress={onClose} />
+        </View>
       )}
       {groups.map(({ title, choices }) => (
         <View key={title} className="gap-1 rounded-control bg-field px-3 pb-2 pt-3">
@@ -65,7 +68,6 @@ function ChoiceSheet<Value extends string | number>({
           </View>
         </View>
       ))}
-      {isMultiple && <Button label={t('common.done')} onPress={onClose} />}
     </Sheet>
   );
 }
