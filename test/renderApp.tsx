@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { createStandInDevice, type StandInDevice } from '../dev/standIns/device';
 import type { Schemas } from '../src/api/types';
@@ -14,6 +14,11 @@ interface RenderAppOptions {
   configureDevice?(device: StandInDevice): void;
 }
 
+const queryClients: QueryClient[] = [];
+
+// A query with a finite gcTime holds a timer, which would keep the process alive.
+afterAll(() => queryClients.forEach((queryClient) => queryClient.clear()));
+
 /** Renders the whole app, in English, on stand-in adapters and a fake network. */
 export async function renderApp({ user, routes, configureDevice }: RenderAppOptions = {}) {
   onlineManager.setOnline(true);
@@ -22,6 +27,7 @@ export async function renderApp({ user, routes, configureDevice }: RenderAppOpti
   configureDevice?.(device);
 
   const services = await createServices(device, 'https://api.example.com');
+  queryClients.push(services.queryClient);
   services.serverClock.synchronize(SERVER_TIME);
   services.preferences.language.setValue('en');
   services.preferences.hasOfferedPasskey.setValue(true);

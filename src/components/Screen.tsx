@@ -1,10 +1,32 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset, useIsInsideTab } from '../hooks/useBottomInset';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useTheme } from '../theme/ThemeProvider';
 import { Backdrop } from './Backdrop';
 import { Banner } from './Banner';
+
+/** Fades the content that scrolls behind the floating tab bar. */
+function TabBarScrim() {
+  const { background } = useTheme().colors;
+  return (
+    <LinearGradient
+      colors={[`${background}00`, `${background}F2`]}
+      locations={[0, 0.6]}
+      style={{
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        height: useBottomInset(),
+        pointerEvents: 'none',
+      }}
+    />
+  );
+}
 
 interface ScreenProps {
   header?: ReactNode;
@@ -18,6 +40,7 @@ export function Screen({ header, offlineMessage, children }: ScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isInsideTab = useIsInsideTab();
 
   return (
     <View className="flex-1 bg-background">
@@ -31,6 +54,7 @@ export function Screen({ header, offlineMessage, children }: ScreenProps) {
         )}
         {children}
       </View>
+      {isInsideTab && <TabBarScrim />}
     </View>
   );
 }
