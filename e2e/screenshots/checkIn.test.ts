@@ -62,7 +62,7 @@ test('check-in code in dark Japanese', async ({ server, openPhone }) => {
   await createReservation(server, seeker, fair, reservation);
   const phone = await openPhone({ user: seeker, ...SMALL_DARK_JAPANESE });
   await phone.pressButton('受付コードを表示');
-  await captureScreen(phone, 'check-in-code-ja', phone.getText('受付でご提示ください'));
+  await captureScreen(phone, 'check-in-code-ja', phone.getText('受付で提示'));
 
   await scanToken((await phone.readQrCode()).text);
   await captureScreen(phone, 'check-in-code-checked-in-ja', phone.getText('受付完了'));

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -59,11 +59,14 @@ export function Scanner({
   const { permission, requestPermission } = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isNewScan] = useState(createScanFilter);
+  const resultsRef = useRef<ScrollView>(null);
   const isGranted = permission === 'granted';
   useKeepAwake();
 
   function handleDetection(text: string): void {
-    if (isNewScan(text) && !isPaused) onScan(text);
+    if (!isNewScan(text) || isPaused) return;
+    resultsRef.current?.scrollTo({ y: 0, animated: false });
+    onScan(text);
   }
 
   return (
@@ -95,18 +98,21 @@ export function Scanner({
         )}
         {isGranted && (
           <>
-            <View className="min-h-[110px] flex-1 items-center justify-center gap-4 px-8 pb-3">
+            <View className="min-h-[110px] flex-1 items-center px-8 pb-3">
+              {/* The frame keeps its position whatever the height of the results below it. */}
+              <View className="max-h-12 flex-1" />
               <View
-                className="aspect-square max-h-[220px] flex-1 rounded-[28px] border-[3px]"
+                className="aspect-square max-h-[220px] flex-[20] rounded-[28px] border-[3px]"
                 style={{ borderColor: FRAME_COLORS[frameTone] }}
               />
               {hint !== undefined && (
-                <Text color="white" className="text-center">
+                <Text color="white" className="mt-4 text-center">
                   {hint}
                 </Text>
               )}
             </View>
             <ScrollView
+              ref={resultsRef}
               className="grow-0"
               showsVerticalScrollIndicator={false}
               contentContainerStyle={{ gap: 10, paddingHorizontal: 16, paddingBottom: bottomInset }}

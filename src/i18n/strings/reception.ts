@@ -30,11 +30,11 @@ export const en = {
   messages: {
     undone: 'Scan the code again to check them in.',
     already_checked_in: 'First checked in at {{time}}',
-    no_reservation: 'This reservation was cancelled or no longer exists.',
+    no_reservation: 'It was cancelled or no longer exists.',
     code_expired: 'Ask for a new code, or confirm their name.',
     fair_mismatch: 'Reserved: {{fair}} · {{venueName}}',
     fair_not_active: 'Check-in works only on the fair date, until the fair is closed.',
-    invalid_code: 'Ask them to open the check-in code in the app.',
+    invalid_code: 'Ask for the check-in code in the app.',
   },
   repeatAt: 'Already checked in at {{time}}',
 };

@@ -19,15 +19,15 @@ interface CheckInCodeCardProps {
 export function CheckInCodeCard({ fairId, reservationNumber }: CheckInCodeCardProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { data, isFetching, errorUpdatedAt, dataUpdatedAt, refetch } =
-    useServices().api.useQuery(
-      'get',
-      '/fairs/{fairId}/check-in-token',
-      { params: { path: { fairId } } },
-      useTokenRefresh(REFRESH_SECONDS),
-    );
+  const { data, isFetching, errorUpdatedAt, dataUpdatedAt, refetch } = useServices().api.useQuery(
+    'get',
+    '/fairs/{fairId}/check-in-token',
+    { params: { path: { fairId } } },
+    useTokenRefresh(REFRESH_SECONDS),
+  );
   // Unlike `error`, this stays set during a retry, so the screen does not alternate with a skeleton.
   const hasFailed = errorUpdatedAt > dataUpdatedAt;
+  const fallbackMessage = t('checkIn.useNumber', { number: reservationNumber });
   const holder = <ReservationHolder reservationNumber={reservationNumber} />;
 
   if (data) {
@@ -37,7 +37,7 @@ export function CheckInCodeCard({ fairId, reservationNumber }: CheckInCodeCardPr
         subtitle={t('checkIn.refreshNote')}
         qrToken={data}
         refreshSeconds={REFRESH_SECONDS}
-        expiredMessage={t('checkIn.useNumber')}
+        expiredMessage={fallbackMessage}
         isRefreshing={isFetching && isOnline && !hasFailed}
       >
         {holder}
@@ -51,8 +51,13 @@ export function CheckInCodeCard({ fairId, reservationNumber }: CheckInCodeCardPr
           icon={isOnline ? 'warning' : 'offline'}
           tone="warning"
           title={t('checkIn.codeUnavailable')}
-          message={t('checkIn.useNumber')}
-          action={{ label: t('common.retry'), icon: 'refresh', isBusy: isFetching, onPress: refetch }}
+          message={fallbackMessage}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh',
+            isBusy: isFetching,
+            onPress: refetch,
+          }}
         />
       ) : (
         <Skeleton>

@@ -48,7 +48,7 @@ export function CheckedInView({ fair, reservationNumber, checkedInAt }: CheckedI
               </ProgressRing>
             }
             title={t('checkIn.checkedIn.balance', { points: formatNumber(fair.pointBalance) })}
-            subtitle={t('checkIn.checkedIn.awardReason')}
+            subtitle={t('checkIn.checkedIn.balanceNote')}
             trailing={<Badge tone="success" label={award} />}
           />
           <ListRow

@@ -162,7 +162,7 @@ test('points to the reservation number once the offline code has expired', async
   await advanceSeconds(92);
 
   expect(screen.getByText('This code expired at 11:01')).toBeOnTheScreen();
-  expect(screen.getByText(/Tell reception the reservation number/)).toBeOnTheScreen();
+  expect(screen.getByText(/with your reservation number, 7K4-M92/)).toBeOnTheScreen();
 });
 
 test('says when the code can be used before the fair date', async () => {

@@ -21,6 +21,7 @@ function ReceptionScanner({ fair }: { fair: Schemas['Fair'] }) {
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const [openScan, setOpenScan] = useState<Scan>();
   const [latestScan, previousScan] = scans;
+  const latestState = latestScan && getScanState(latestScan);
   const openAttendee = openScan && getOwnAttendee(openScan);
 
   function openDetails(scan: Scan): void {
@@ -35,11 +36,11 @@ function ReceptionScanner({ fair }: { fair: Schemas['Fair'] }) {
         title={t('reception.title')}
         subtitle={<ReceptionFairSwitcher fair={fair} />}
         hint={latestScan ? undefined : t('reception.hint')}
-        frameTone={latestScan && SCAN_SIGNALS[getScanState(latestScan)].tone}
+        frameTone={latestState && SCAN_SIGNALS[latestState].tone}
         isPaused={isHistoryOpen || openScan !== undefined}
         onScan={(token) => submitScan({ token })}
       >
-        <ReceptionBanner fair={fair} />
+        {latestState !== 'failed' && <ReceptionBanner fair={fair} />}
         {latestScan && (
           <ScanResultCard
             scan={latestScan}

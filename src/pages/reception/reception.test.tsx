@@ -23,6 +23,7 @@ async function renderReception(routes: FakeRoutes = {}, permission: CameraPermis
     },
     configureDevice: ({ camera }) => camera.permission.setValue(permission),
   });
+  await screen.findByText(/412 of 630/);
   const getPreview = device.camera.activePreview.getValue;
 
   return {
@@ -33,7 +34,7 @@ async function renderReception(routes: FakeRoutes = {}, permission: CameraPermis
       network.getRequests(SCAN_ROUTE).map(({ body }) => (body as { scanId: string }).scanId),
     async showCode(text = 'TOKEN') {
       await waitFor(() => expect(getPreview()).not.toBeNull());
-      await act(async () => device.camera.detectCode(text));
+      act(() => device.camera.detectCode(text));
     },
   };
 }

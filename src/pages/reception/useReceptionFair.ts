@@ -5,8 +5,7 @@ import { useStoreValue } from '../../services/store';
 /** The fair that this staff phone is set to. The staff tabs share it, and it outlasts a restart. */
 export function useReceptionFair() {
   const { receptionFairId } = useServices().preferences;
-  const fairsQuery = useFairs();
-  const fairs = (fairsQuery.data ?? []).filter(({ status }) => status !== 'cancelled');
+  const fairs = (useFairs().data ?? []).filter(({ status }) => status !== 'cancelled');
   const fair = selectFair(fairs, useStoreValue(receptionFairId));
-  return { fairsQuery, fairs, fair, selectFairId: receptionFairId.setValue };
+  return { fairs, fair, selectFairId: receptionFairId.setValue };
 }
