@@ -77,7 +77,9 @@ export async function startEventListener(
   }
 
   let listening: Promise<void>;
-  await new Promise<void>((resolve) => (listening = listenUntilStopped(resolve)));
+  await new Promise<void>((resolve) => {
+    listening = listenUntilStopped(resolve);
+  });
   return async () => {
     stop.abort();
     await listening;

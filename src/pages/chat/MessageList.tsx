@@ -40,9 +40,7 @@ function MessageCell({ item, style, onLayout, children }: ViewProps & { item: ob
     <View style={style} onLayout={onLayout}>
       <View>
         <TimelineMarkers markers={markers} />
-        <View className="flex-row">
-          <View className="flex-1">{children}</View>
-        </View>
+        {children}
         {refusalCode && <RefusalActions clientId={clientId} refusalCode={refusalCode} />}
       </View>
     </View>

@@ -28,6 +28,11 @@ export function createCacheUpdater(queryClient: QueryClient) {
     if (hasGap) refetchQueries(getHistoryKey(message.conversationId));
   }
 
+  function markRead(conversationId: string, readSequence: number): void {
+    const history = updateHistory(queryClient, conversationId, { readSequence });
+    if (!history) refetchQueries(getHistoryKey(conversationId));
+  }
+
   function applyEvent(event: Schemas['ServerEvent']): void {
     switch (event.type) {
       case 'message.ack':
@@ -39,8 +44,7 @@ export function createCacheUpdater(queryClient: QueryClient) {
         if (event.readerRole === queryClient.getQueryData<Schemas['User']>(USER_QUERY_KEY)?.role) {
           return [CONVERSATIONS_QUERY_KEY, COUNTS_QUERY_KEY].forEach(refetchQueries);
         }
-        updateHistory(queryClient, event.conversationId, { readSequence: event.sequence });
-        return;
+        return markRead(event.conversationId, event.sequence);
       case 'events.missed':
         return refetchLiveQueries();
       case 'message.refused':

@@ -62,7 +62,8 @@ export function startSocket(options: SocketOptions): ReconnectingSocket {
     const newSocket = options.network.openSocket(options.url, [PROTOCOL, options.token]);
     socket = newSocket;
     newSocket.addEventListener('open', () => {
-      if (socket !== newSocket) return;
+      // Closing a socket that is still connecting does not always cancel the attempt.
+      if (socket !== newSocket) return newSocket.close();
       enterState('idle', PING_INTERVAL_MS, checkConnection);
       options.onOpen();
     });

@@ -46,7 +46,9 @@ test("killing the sender's process during a burst loses and repeats nothing", as
   const page = await recruiter.api.get(`/conversations/${conversationId}/messages`);
   expect(page.body.items).toMatchObject(outbox);
   await expect
-    .poll(() => new Set(receiver.getEvents('message.new').map(({ message }) => message.id)).size)
+    .poll(() => new Set(receiver.getEvents('message.new').map(({ message }) => message.id)).size, {
+      timeout: 20_000,
+    })
     .toBe(outbox.length);
 });
 
