@@ -33,6 +33,7 @@ async function createNotifiedSeeker(server, venueName) {
 test('notifications', async ({ server, openPhone }) => {
   const user = await createNotifiedSeeker(server, 'Sakae Event Hall, 7F');
   const phone = await openPhone({ user, showsOffers: true });
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
   await phone.getButton('Turn on').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'notification-offer', phone.getButton('Turn on'));
 

@@ -31,11 +31,11 @@ export function Chip({
       aria-label={label}
       aria-checked={hasMenu ? undefined : isSelected}
       onPress={() => onPress()}
-      containerClassName="py-1"
+      containerClassName="max-w-full py-1"
       className={`min-h-[36px] flex-row items-center gap-1.5 rounded-chip border px-3 ${isSelected ? 'border-primary bg-primary-tint' : 'border-surface bg-surface'}`}
     >
       {icon && <Icon name={icon} size={16} color={color} isFilled={isSelected} />}
-      <Text variant="captionBold" color={color}>
+      <Text variant="captionBold" color={color} className="shrink">
         {label}
       </Text>
       {hasMenu && <Icon name="chevronDown" size={14} color={color} />}
