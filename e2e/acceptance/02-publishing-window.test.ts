@@ -1,7 +1,7 @@
+import { addDays } from '../../server/src/time/japanTime.ts';
 import { createCompany, createExhibit } from '../../server/test/fixtures/companies.ts';
 import { createFair } from '../../server/test/fixtures/fairs.ts';
 import { createSeeker } from '../../server/test/fixtures/users.ts';
-import { addDays } from '../../server/src/time/japanTime.ts';
 import { TODAY } from '../../server/test/testClock.ts';
 import { expect, test } from '../support/test.ts';
 

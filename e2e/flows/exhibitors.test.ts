@@ -2,8 +2,18 @@ import { seedDatabase } from '../../server/dev/seed/seedDatabase.ts';
 import { createExhibitors } from '../../server/test/fixtures/exhibitors.ts';
 import { createFair, createReservation } from '../../server/test/fixtures/fairs.ts';
 import { createSeeker } from '../../server/test/fixtures/users.ts';
-import type { Phone } from '../support/phone.ts';
+import type { TestServer } from '../../server/test/testServer.ts';
+import type { Phone, PhoneOptions } from '../support/phone.ts';
 import { expect, test } from '../support/test.ts';
+
+async function openExhibitors(
+  server: TestServer,
+  openPhone: (options: PhoneOptions) => Promise<Phone>,
+): Promise<Phone> {
+  const phone = await openPhone({ user: await createSeeker(server) });
+  await phone.openTab('Exhibitors');
+  return phone;
+}
 
 function getHearts(phone: Phone, name: string | RegExp = /^Save /) {
   return phone.page.getByRole('switch', { name });
@@ -18,8 +28,7 @@ test('search and filters narrow the list, and one tap clears both', async ({
   openPhone,
 }) => {
   await seedDatabase(server);
-  const phone = await openPhone({ user: await createSeeker(server) });
-  await phone.openTab('Exhibitors');
+  const phone = await openExhibitors(server, openPhone);
 
   await phone.getField('Search by name').pressSequentially('とよ');
   await expect(phone.getText('2 of 40')).toBeVisible();
@@ -59,8 +68,7 @@ test("a saved company and its note reach the seeker's other phone", async ({
 
 test('the switcher shows the exhibitors of another fair', async ({ server, openPhone }) => {
   await seedDatabase(server);
-  const phone = await openPhone({ user: await createSeeker(server) });
-  await phone.openTab('Exhibitors');
+  const phone = await openExhibitors(server, openPhone);
 
   await phone.pressButton(/^Switch fair/);
   await phone.page.getByRole('radio').last().click();
@@ -93,8 +101,7 @@ test('a list of 250 exhibitors mounts only the rows near the screen', async ({
   openPhone,
 }) => {
   await createExhibitors(server, await createFair(server), 250);
-  const phone = await openPhone({ user: await createSeeker(server) });
-  await phone.openTab('Exhibitors');
+  const phone = await openExhibitors(server, openPhone);
   await phone.pressButton(/^Sort by/);
   await phone.page.getByRole('radio', { name: 'Booth number' }).click();
   await phone.getText('Booth A-1').hover();
@@ -112,8 +119,7 @@ test('fast typing and deleting in a list of 250 ends with the right results', as
   openPhone,
 }) => {
   await createExhibitors(server, await createFair(server), 250);
-  const phone = await openPhone({ user: await createSeeker(server) });
-  await phone.openTab('Exhibitors');
+  const phone = await openExhibitors(server, openPhone);
   const searchField = phone.getField('Search by name');
 
   for (const text of ['kisogawa', 'nagara xyz', 'seto ceramics']) {
@@ -130,8 +136,7 @@ test("Home's saved count opens the saved companies, whatever was searched before
   openPhone,
 }) => {
   await seedDatabase(server);
-  const phone = await openPhone({ user: await createSeeker(server) });
-  await phone.openTab('Exhibitors');
+  const phone = await openExhibitors(server, openPhone);
   await getHearts(phone, 'Save Kisogawa Precision').click();
   await phone.getField('Search by name').fill('nagara');
 
@@ -148,8 +153,7 @@ test('a filter that is set far down the list shows its first result', async ({
   openPhone,
 }) => {
   await seedDatabase(server);
-  const phone = await openPhone({ user: await createSeeker(server) });
-  await phone.openTab('Exhibitors');
+  const phone = await openExhibitors(server, openPhone);
   await getHearts(phone, 'Save Kisogawa Precision').hover();
   await phone.page.mouse.wheel(0, 4000);
   await expect(phone.getField('Search by name')).not.toBeInViewport();

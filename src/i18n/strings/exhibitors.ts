@@ -130,7 +130,7 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   search: '企業名・よみがなで検索',
-  booth: 'ブース\u00A0{{boothNo}}',
+  booth: 'ブース {{boothNo}}',
   location: '{{prefecture}} {{city}}',
   new: '新着',
   allCompanies: 'すべての企業',
@@ -205,10 +205,10 @@ export const ja: Translation<typeof en> = {
   roots: {
     title: '地元とのつながり',
     headOffice: '本社：{{location}}',
-    since: '{{prefecture}}・{{year}}年創業',
+    since: '{{prefecture}} {{year}}年創業',
     yearsValue: '{{number}}年',
-    yearsHere_one: '地元での歩み',
-    yearsHere_other: '地元での歩み',
+    yearsHere_one: '地元の歩み',
+    yearsHere_other: '地元の歩み',
     founded: '創業',
     employees: '地元勤務',
     employeesBadge: '地元勤務{{percent}}%',

@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { useCompanyFormat } from './useCompanyFormat';
 
-// A longer name would take three or more lines in the title's size.
-const MAX_TITLE_LENGTHS = { latin: 30, japanese: 12 };
+// A longer name wraps badly in the title's size.
+const MAX_TITLE_LENGTHS = { latin: 30, japanese: 9 };
 
 function isLongName(name: string): boolean {
   const script = /^[ -~]*$/.test(name) ? 'latin' : 'japanese';
@@ -24,7 +24,6 @@ export function CompanyIntroduction({ company, exhibit }: CompanyIntroductionPro
   const { t } = useTranslation();
   const { language } = useFormat();
   const { formatIndustryAndSize } = useCompanyFormat();
-  const facts = formatIndustryAndSize(company);
 
   return (
     <View className="gap-3">
@@ -41,9 +40,16 @@ export function CompanyIntroduction({ company, exhibit }: CompanyIntroductionPro
           <Text role="heading" variant={isLongName(company.name) ? 'heading' : 'title'}>
             {company.name}
           </Text>
-          <Text variant="caption" color="secondary">
-            {exhibit ? `${facts} · ${t('exhibitors.booth', { boothNo: exhibit.boothNo })}` : facts}
-          </Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="caption" color="secondary">
+              {formatIndustryAndSize(company)}
+            </Text>
+            {exhibit && (
+              <Text variant="captionBold">
+                {t('exhibitors.booth', { boothNo: exhibit.boothNo })}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
       {exhibit?.isMet && (
