@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { ScrollView, Switch, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../src/components/Button';
 import { ListRow, RowGroup } from '../../src/components/ListRow';
 import { SectionTitle } from '../../src/components/SectionTitle';
+import { SwitchRow } from '../../src/components/SwitchRow';
 import { Text } from '../../src/components/Text';
 import type { Services } from '../../src/services/services';
 import { useStoreValue } from '../../src/services/store';
@@ -37,25 +38,11 @@ function Switches({ environment: { apiUrl, isOffline } }: Pick<DevMenuProps, 'en
 
   return (
     <RowGroup>
-      <ListRow
-        title="Offline"
-        trailing={
-          <Switch
-            aria-label="Offline"
-            value={useStoreValue(isOffline)}
-            onValueChange={isOffline.setValue}
-          />
-        }
-      />
-      <ListRow
+      <SwitchRow title="Offline" isOn={useStoreValue(isOffline)} onChange={isOffline.setValue} />
+      <SwitchRow
         title="Gift provider fails"
-        trailing={
-          <Switch
-            aria-label="Gift provider fails"
-            value={giftProvider.data?.isFailing}
-            onValueChange={setGiftProviderFailure}
-          />
-        }
+        isOn={giftProvider.data?.isFailing ?? false}
+        onChange={setGiftProviderFailure}
       />
     </RowGroup>
   );

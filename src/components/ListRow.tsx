@@ -8,7 +8,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;

@@ -61,7 +61,7 @@ export const ja: Translation<typeof en> = {
   settings: {
     title: '通知設定',
     privacyNote: '通知に企業名やメッセージの内容が表示されることはありません。',
-    systemOff: 'この端末では通知がオフです',
+    systemOff: '端末の通知がオフです',
     systemOffMessage: '通知を許可すると、下の設定が有効になります。',
     allow: '通知を許可する',
     saveFailed: '設定を保存できませんでした。{{reason}}',

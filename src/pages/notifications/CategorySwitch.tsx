@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
 import { showToast } from '../../components/Toast';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useServices } from '../../services/services';
-import { useTheme } from '../../theme/ThemeProvider';
 
 const CATEGORY_STYLES = {
   announcements: { icon: 'calendar', tone: 'primary' },
@@ -23,7 +21,6 @@ interface CategorySwitchProps {
 /** Shows the requested value while it is being saved, and the saved value again if that fails. */
 export function CategorySwitch({ category, savedValue }: CategorySwitchProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { api, queryClient } = useServices();
   const getFailureMessage = useFailureMessage();
   const { queryKey } = api.queryOptions('get', '/me/notification-preferences');
@@ -37,23 +34,15 @@ export function CategorySwitch({ category, savedValue }: CategorySwitchProps) {
         'error',
       ),
   });
-  const title = t(`notifications.categories.${category}.title`);
+  const requestedValue = update.isPending ? update.variables.body[category] : undefined;
 
   return (
-    <ListRow
+    <SwitchRow
       {...CATEGORY_STYLES[category]}
-      title={title}
+      title={t(`notifications.categories.${category}.title`)}
       subtitle={t(`notifications.categories.${category}.description`)}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={update.isPending ? update.variables.body[category] : savedValue}
-          onValueChange={(value) => update.mutate({ body: { [category]: value } })}
-          trackColor={{ true: colors.primary, false: colors.border }}
-          thumbColor={colors.white}
-          hitSlop={8}
-        />
-      }
+      isOn={requestedValue ?? savedValue}
+      onChange={(isOn) => update.mutate({ body: { [category]: isOn } })}
     />
   );
 }

@@ -38,12 +38,12 @@ export function NotificationCard({ notification, today, onPress }: NotificationC
         <Text variant="caption" color="secondary">
           {fair.venueName}
         </Text>
-      </View>
-      <View className="items-end gap-1.5 pt-0.5">
-        <Text variant="caption" color="secondary" isTabular>
-          {formatTimestamp(createdAt, today)}
-        </Text>
-        {isUnread && <Badge tone="primary" label={t('notifications.unread')} />}
+        <View className="mt-1.5 min-h-[24px] flex-row items-center justify-between gap-2">
+          <Text variant="caption" color="secondary" isTabular>
+            {formatTimestamp(createdAt, today)}
+          </Text>
+          {isUnread && <Badge tone="primary" label={t('notifications.unread')} />}
+        </View>
       </View>
     </TouchableCard>
   );

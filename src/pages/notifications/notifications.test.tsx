@@ -56,7 +56,7 @@ test('rolls a switch back with a message when saving fails', async () => {
   });
   await openSettings();
 
-  fireEvent(await screen.findByRole('switch', { name: 'New messages' }), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: 'New messages' }));
 
   await screen.findByText(/That switch wasn't saved/);
   await waitFor(() => expect(screen.getByRole('switch', { name: 'New messages' })).toBeChecked());
