@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { SERVER_TIME } from '../../../test/fakeNetwork';
+import { CONVERSATION, createMessage } from '../../../test/chatSamples';
 import { renderApp } from '../../../test/renderApp';
 import { PROFILE, SEEKER } from '../../../test/samples';
 import { RequestError } from '../../api/errors';
@@ -9,32 +9,7 @@ import { createSentryOptions } from '../../device/sentryOptions';
 
 const CRASH_TITLE = 'Something went wrong';
 const MESSAGE_BODY = 'Could I see the plant?\n    at Ichinomiya (Friday:10:30)';
-const CONVERSATION = {
-  id: 'conversation-1',
-  companyId: 'company-1',
-  companyName: 'Kisogawa Precision',
-  origin: 'interest',
-  alias: '7K4-M92',
-  seekerName: null,
-  isLocked: false,
-  interviews: [],
-  lastMessage: { preview: 'Could I see the plant?', senderRole: 'seeker' },
-  unreadCount: 0,
-  needsReply: false,
-  createdAt: SERVER_TIME,
-  lastMessageAt: SERVER_TIME,
-};
-const MESSAGE = {
-  id: 'message-1',
-  conversationId: CONVERSATION.id,
-  sequence: 1,
-  clientId: 'client-1',
-  senderRole: 'seeker',
-  senderName: CONVERSATION.alias,
-  body: MESSAGE_BODY,
-  sentAt: SERVER_TIME,
-  readAt: null,
-};
+const MESSAGE = createMessage(1, { body: MESSAGE_BODY });
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
