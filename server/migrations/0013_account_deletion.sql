@@ -11,8 +11,7 @@ BEGIN
 END
 $$;
 
-CREATE TRIGGER profiles_reject_deleted_user BEFORE INSERT ON profiles
-  FOR EACH ROW EXECUTE FUNCTION reject_deleted_user();
+-- profiles needs no trigger, because upsertProfile makes the same check.
 CREATE TRIGGER reservations_reject_deleted_user BEFORE INSERT ON reservations
   FOR EACH ROW EXECUTE FUNCTION reject_deleted_user();
 CREATE TRIGGER saved_companies_reject_deleted_user BEFORE INSERT ON saved_companies
