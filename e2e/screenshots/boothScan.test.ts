@@ -102,6 +102,18 @@ test('shared profiles', async ({ server, openPhone }) => {
   await captureScreen(phone, 'shared-profiles-snapshot', phone.getButton('Open chat'));
 });
 
+test('shared profiles while failing and loading', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createSeeker(server) });
+  await failRequests(phone, /^\/me\/interviews$/);
+  await phone.pressButton('Account');
+  await phone.pressButton(/Companies that have my profile/);
+  await captureScreen(phone, 'shared-profiles-error', phone.getButton('Retry'));
+
+  await stallRequests(phone, /^\/me\/interviews$/);
+  await phone.pressButton('Retry');
+  await captureScreen(phone, 'shared-profiles-loading', phone.page.getByRole('progressbar'));
+});
+
 test('booth scan in dark Japanese', async ({ server, openPhone }) => {
   const { fair, token } = await createBooth(server, JAPANESE_COMPANY_NAME);
   const otherBooth = await createBooth(server, JAPANESE_COMPANY_NAME);

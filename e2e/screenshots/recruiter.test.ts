@@ -71,7 +71,7 @@ test('booth code and candidates', async ({ server, openPhone }) => {
 
 test('booth code and candidates while loading and failing', async ({ server, openPhone }) => {
   const { recruiter } = await createBoothWithCandidates(server);
-  const pathPattern = /(booth-token|candidates)$/;
+  const pathPattern = /booth-token|candidates/;
 
   for (const [state, interceptRequests, role, name] of [
     ['loading', stallRequests, 'progressbar', 'Loading'],
@@ -83,9 +83,25 @@ test('booth code and candidates while loading and failing', async ({ server, ope
     });
     const landmark = phone.page.getByRole(role, { name });
     await captureScreen(phone, `booth-code-${state}`, landmark);
+    await phone.pressButton(/4 profiles today/);
+    await phone.getText('Candidate').waitFor();
+    await captureScreen(phone, `candidate-detail-${state}`, landmark);
+    await phone.pressButton('Back');
     await phone.openTab('Candidates');
     await captureScreen(phone, `candidates-${state}`, landmark);
   }
+});
+
+test('a candidate who deletes the account', async ({ server, openPhone }) => {
+  const { exhibit, recruiter } = await createBooth(server);
+  const { seeker } = await createCandidate(server, exhibit);
+  const phone = await openPhone({ user: recruiter });
+  await phone.pressButton(/1 profile today/);
+  await phone.getButton('Open chat').waitFor();
+
+  await seeker.api.delete('/me');
+
+  await captureScreen(phone, 'candidate-detail-removed', phone.getText(/no longer available/));
 });
 
 test('two fairs in a day, one of them unpublished', async ({ server, openPhone }) => {

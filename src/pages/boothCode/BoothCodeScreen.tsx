@@ -1,23 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FairSwitcher } from '../../components/FairSwitcher';
 import { QrCodeSkeleton } from '../../components/QrCodeCard';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useToday } from '../../hooks/useServerTime';
-import { useUser } from '../../hooks/useUser';
 import { getBoothState, selectBooth } from './boothState';
+import { ExhibitHeader } from './ExhibitHeader';
 import { NoFairToday } from './NoFairToday';
 import { TodayBooth } from './TodayBooth';
 import { useCompanyExhibits } from './useCompanyExhibits';
-import { useFormatExhibitLabel } from './useFormatExhibitLabel';
 
 export function BoothCodeScreen() {
   const { t } = useTranslation();
-  const formatExhibitLabel = useFormatExhibitLabel();
-  const { companyName } = useUser();
   const today = useToday();
   const query = useCompanyExhibits();
   const [selectedFairId, setSelectedFairId] = useState<string>();
@@ -25,21 +20,15 @@ export function BoothCodeScreen() {
   const exhibit = selectBooth(todayExhibits, selectedFairId);
   const isActive = exhibit && getBoothState(exhibit) === 'active';
 
-  const subtitle = exhibit ? (
-    <FairSwitcher
-      fairs={todayExhibits.map(({ fair }) => fair)}
-      selectedFairId={exhibit.fair.id}
-      label={formatExhibitLabel(exhibit)}
-      onSelect={setSelectedFairId}
-    />
-  ) : (
-    companyName
-  );
-
   return (
     <Screen
       header={
-        <ScreenHeader title={t('common.tabs.boothCode')} subtitle={subtitle} leading="account" />
+        <ExhibitHeader
+          title={t('common.tabs.boothCode')}
+          exhibits={todayExhibits}
+          selectedExhibit={exhibit}
+          onSelectFair={setSelectedFairId}
+        />
       }
       offlineMessage={isActive ? t('boothCode.offline') : undefined}
     >

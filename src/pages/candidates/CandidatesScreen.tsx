@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { FairSwitcher } from '../../components/FairSwitcher';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useToday } from '../../hooks/useServerTime';
-import { useUser } from '../../hooks/useUser';
+import { ExhibitHeader } from '../boothCode/ExhibitHeader';
 import { useCompanyExhibits } from '../boothCode/useCompanyExhibits';
-import { useFormatExhibitLabel } from '../boothCode/useFormatExhibitLabel';
 import { CandidateList } from './CandidateList';
 import { NoCandidates } from './NoCandidates';
 
@@ -27,8 +24,6 @@ function selectExhibit(exhibits: Exhibit[], selectedFairId?: string): Exhibit | 
 
 export function CandidatesScreen() {
   const { t } = useTranslation();
-  const formatExhibitLabel = useFormatExhibitLabel();
-  const { companyName } = useUser();
   const today = useToday();
   const query = useCompanyExhibits();
   const [selectedFairId, setSelectedFairId] = useState<string>();
@@ -37,21 +32,15 @@ export function CandidatesScreen() {
     .sort((first, second) => second.fair.date.localeCompare(first.fair.date));
   const exhibit = selectExhibit(exhibits, selectedFairId);
 
-  const subtitle = exhibit ? (
-    <FairSwitcher
-      fairs={exhibits.map(({ fair }) => fair)}
-      selectedFairId={exhibit.fair.id}
-      label={formatExhibitLabel(exhibit)}
-      onSelect={setSelectedFairId}
-    />
-  ) : (
-    companyName
-  );
-
   return (
     <Screen
       header={
-        <ScreenHeader title={t('common.tabs.candidates')} subtitle={subtitle} leading="account" />
+        <ExhibitHeader
+          title={t('common.tabs.candidates')}
+          exhibits={exhibits}
+          selectedExhibit={exhibit}
+          onSelectFair={setSelectedFairId}
+        />
       }
     >
       <QueryView query={query}>
