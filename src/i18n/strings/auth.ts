@@ -24,7 +24,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  headline: '地元に根ざす企業と、\n出会おう。',
+  headline: '地元の企業と、\n出会おう。',
   introduction: 'フェアの予約も受付も、その後のやりとりも、このアプリで。すべて無料です。',
   email: 'メールアドレス',
   emailPlaceholder: 'you@example.com',
