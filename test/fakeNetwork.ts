@@ -64,3 +64,8 @@ export function createFakeNetwork(routes: FakeRoutes) {
     getRequests: (route: string) => requests.filter((request) => request.route === route),
   };
 }
+
+/** A route handler that rejects as `fetch` does when the server is unreachable. */
+export function failRequest(): never {
+  throw new TypeError('Network request failed');
+}
