@@ -39,7 +39,8 @@ async function openTab(name: string | RegExp, routes: FakeRoutes) {
     user: STAFF,
     routes: { 'GET /fairs': { items: [FAIR] }, ...routes },
   });
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  const tab = await screen.findByRole('tab', { name });
+  await act(async () => fireEvent.press(tab));
   return app;
 }
 
