@@ -60,6 +60,16 @@ test('fails with unreachable when a Wi-Fi login page answers', async () => {
   await expect(http.GET('/fairs')).rejects.toMatchObject({ code: 'unreachable' });
 });
 
+test.each(['', '{"items":[{"id"'])(
+  'fails with unreachable when the body ends at %j',
+  async (body) => {
+    const headers = { 'X-Server-Time': SERVER_TIME };
+    const { http } = createClient({ fetch: async () => new Response(body, { headers }) });
+
+    await expect(http.GET('/fairs')).rejects.toMatchObject({ code: 'unreachable' });
+  },
+);
+
 test("fails with the server's error code", async () => {
   const { http } = createClient({ fetch: async () => createErrorResponse(429, 'rate_limited') });
 

@@ -16,13 +16,21 @@ export interface HttpClientOptions {
   onUnauthenticated(): void;
 }
 
+/** Expo's fetch on Android resolves `text()` with the received part of an interrupted body. */
+async function readCompleteBody(response: Response): Promise<string> {
+  const body = await response.text();
+  // Every other response of the API is a JSON object, so an incomplete body throws here.
+  if (response.status !== 204) JSON.parse(body);
+  return body;
+}
+
 /** Downloads the whole response within the timeout, so that a stalled body also times out. */
 async function fetchWithTimeout(options: HttpClientOptions, request: Request) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await options.fetch(request, { signal: controller.signal });
-    return { response, body: await response.text() };
+    return { response, body: await readCompleteBody(response) };
   } catch {
     if (controller.signal.aborted) {
       throw new RequestError('timeout', `No response within ${REQUEST_TIMEOUT_MS} ms`);
