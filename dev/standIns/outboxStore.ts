@@ -6,20 +6,25 @@ interface UserData {
   drafts: Record<string, Draft>;
 }
 
-/** Keeps each user's data as one JSON value, whose key order is the order of the messages. */
+const STORAGE_KEY = 'outbox';
+
+/** Keeps all users' data as one JSON value, whose key order is the order of the messages. */
 export function createOutboxStoreStandIn(storage: KeyValueStore): OutboxStore {
   let lastAccess: Promise<unknown> = Promise.resolve();
 
-  function accessData<Result>(userId: string, access: (data: UserData) => Result): Promise<Result> {
-    const key = `outbox.${userId}`;
+  function accessUsers<Result>(access: (users: Record<string, UserData>) => Result) {
     const result = lastAccess.then(async () => {
-      const data = JSON.parse((await storage.getItem(key)) ?? '{"messages":{},"drafts":{}}');
-      const value = access(data);
-      await storage.setItem(key, JSON.stringify(data));
+      const users = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}');
+      const value = access(users);
+      await storage.setItem(STORAGE_KEY, JSON.stringify(users));
       return value;
     });
     lastAccess = result;
     return result;
+  }
+
+  function accessData<Result>(userId: string, access: (data: UserData) => Result) {
+    return accessUsers((users) => access((users[userId] ??= { messages: {}, drafts: {} })));
   }
 
   return {
@@ -32,7 +37,7 @@ export function createOutboxStoreStandIn(storage: KeyValueStore): OutboxStore {
       accessData(userId, ({ drafts }) => Object.values(drafts).filter(({ text }) => text !== '')),
     saveDraft: (userId, draft) =>
       accessData(userId, ({ drafts }) => void (drafts[draft.conversationId] = draft)),
-    deleteUserData: (userId) =>
-      accessData(userId, (data) => void Object.assign(data, { messages: {}, drafts: {} })),
+    deleteUserData: (userId) => accessUsers((users) => void delete users[userId]),
+    listUserIds: () => accessUsers(Object.keys),
   };
 }

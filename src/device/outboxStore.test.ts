@@ -87,6 +87,15 @@ test("deletes one user's data and keeps another's", async () => {
   expect([await countRows('user-1'), await countRows('user-2')]).toEqual([0, 2]);
 });
 
+test('lists each user who has a message or a draft once', async () => {
+  const store = createNativeOutboxStore();
+  await store.saveMessage('user-1', createUnsentMessage('a'));
+  await store.saveMessage('user-1', createUnsentMessage('b'));
+  await store.saveDraft('user-2', { conversationId: 'conversation-1', text: 'Hello' });
+
+  expect(await store.listUserIds()).toEqual(['user-1', 'user-2']);
+});
+
 test('opens the database again after a failure', async () => {
   jest.mocked(openDatabaseAsync).mockRejectedValueOnce(new Error('The disk is full'));
   const store = createNativeOutboxStore();

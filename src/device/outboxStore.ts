@@ -25,6 +25,8 @@ export interface OutboxStore {
   /** An empty `draft.text` deletes the draft. */
   saveDraft(userId: string, draft: Draft): Promise<void>;
   deleteUserData(userId: string): Promise<void>;
+  /** Returns the ids of the users who have stored data. */
+  listUserIds(): Promise<string[]>;
 }
 
 // Append only: PRAGMA user_version counts the entries that a phone has applied.
@@ -111,6 +113,13 @@ export function createNativeOutboxStore(): OutboxStore {
             conversationId,
             text,
           ]),
+    async listUserIds() {
+      const rows = await queryRows<{ userId: string }>(
+        'SELECT user_id AS userId FROM unsent_messages UNION SELECT user_id FROM drafts',
+        [],
+      );
+      return rows.map(({ userId }) => userId);
+    },
     async deleteUserData(userId) {
       await Promise.all([
         runStatement('DELETE FROM unsent_messages WHERE user_id = ?', [userId]),

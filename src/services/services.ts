@@ -1,7 +1,7 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager } from '@tanstack/react-query';
 import createQueryHooks from 'openapi-react-query';
 import { createContext, use } from 'react';
+import { createCachePersister } from '../api/cachePersister';
 import { createHttpClient } from '../api/httpClient';
 import { createQueryClient } from '../api/queryClient';
 import type { Device } from '../device/device';
@@ -16,7 +16,7 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
 
 export async function createServices(device: Device, apiUrl: string) {
   const queryClient = createQueryClient();
-  const persister = createAsyncStoragePersister({ storage: device.storage, key: 'queryCache' });
+  const persister = createCachePersister(device.storage);
   const preferences = await loadPreferences(device.storage);
   const serverClock = await loadServerClock(device.storage);
   const session = await loadSession(device, queryClient, persister);
@@ -45,7 +45,7 @@ export async function createServices(device: Device, apiUrl: string) {
     session,
     sessionRevoker: await loadSessionRevoker(device, apiUrl),
     i18n,
-    chat: await createChatServices({ device, apiUrl, http, queryClient, session, serverClock }),
+    chat: createChatServices({ device, apiUrl, http, queryClient, session, serverClock }),
   };
 }
 

@@ -185,6 +185,18 @@ describe('local data', () => {
     expect(sockets.getLatest().sentEvents).toEqual([]);
   });
 
+  test("another user's connection deletes it", async () => {
+    const { chat } = await connectApp();
+    const { outbox } = chat.getLocalData(SEEKER.id);
+    await outbox.addMessage(CONVERSATION.id, 'Hello');
+
+    const disconnect = chat.connect('other-user');
+    await jest.advanceTimersByTimeAsync(0);
+    disconnect();
+
+    expect(await chat.countUnsentMessages(SEEKER.id)).toBe(0);
+  });
+
   test('deleting it removes unsent messages and drafts', async () => {
     const { chat } = await connectApp();
     const { outbox, drafts } = chat.getLocalData(SEEKER.id);

@@ -32,7 +32,7 @@ export interface ChatServices {
   deleteLocalData(userId: string): Promise<void>;
 }
 
-export async function createChatServices(dependencies: ChatDependencies): Promise<ChatServices> {
+export function createChatServices(dependencies: ChatDependencies): ChatServices {
   const { device, session, serverClock } = dependencies;
   const isConnected = createStore(false);
   const localDataByUserId = new Map<string, LocalData>();
@@ -46,21 +46,30 @@ export async function createChatServices(dependencies: ChatDependencies): Promis
     return localData;
   }
 
+  async function deleteLocalData(userId: string): Promise<void> {
+    const { outbox, drafts } = getLocalData(userId);
+    await device.outboxStore.deleteUserData(userId);
+    outbox.messages.setValue([]);
+    drafts.texts.setValue({});
+  }
+
+  // A session that ends with a 401 leaves its data, which only that user's next sign-in may keep.
+  async function deleteOtherUsersData(userId: string): Promise<void> {
+    const storedUserIds = await device.outboxStore.listUserIds();
+    await Promise.all(storedUserIds.filter((id) => id !== userId).map(deleteLocalData));
+  }
+
   return {
     isConnected,
     getLocalData,
     connect(userId) {
       const token = session.token.getValue();
       if (!token) return () => {};
+      void deleteOtherUsersData(userId);
       const { outbox } = getLocalData(userId);
       return startConnection(dependencies, { token, outbox, isConnected });
     },
     countUnsentMessages: async (userId) => (await device.outboxStore.listMessages(userId)).length,
-    async deleteLocalData(userId) {
-      const { outbox, drafts } = getLocalData(userId);
-      await device.outboxStore.deleteUserData(userId);
-      outbox.messages.setValue([]);
-      drafts.texts.setValue({});
-    },
+    deleteLocalData,
   };
 }
