@@ -4,7 +4,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'on-accent' },
@@ -17,7 +17,7 @@ const VARIANTS = {
   link: { className: 'bg-transparent', color: 'primary' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'containerClassName' | 'isStretched'> {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
@@ -25,7 +25,6 @@ export interface ButtonProps {
   isBusy?: boolean;
   isDisabled?: boolean;
   isCompact?: boolean;
-  containerClassName?: string;
 }
 
 export function Button({
@@ -36,7 +35,7 @@ export function Button({
   isBusy = false,
   isDisabled = false,
   isCompact = false,
-  containerClassName,
+  ...layoutProps
 }: ButtonProps) {
   const { colors } = useTheme();
   const { className, color } = VARIANTS[variant];
@@ -48,7 +47,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      containerClassName={containerClassName}
+      {...layoutProps}
       className={`flex-row items-center justify-center gap-2 px-4 py-2 ${sizeClassName} ${className} ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}

@@ -37,8 +37,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={isOn}
       onPress={() => onPress()}
-      containerClassName="h-11 w-11"
-      className={`items-center justify-center rounded-full ${BACKGROUNDS[background]}`}
+      className={`h-11 w-11 items-center justify-center rounded-full ${BACKGROUNDS[background]}`}
     >
       <Icon name={icon} size={22} color={color} isFilled={isOn} />
       {hasDot && <View className="absolute right-2.5 top-2.5 h-2 w-2 rounded-full bg-counter" />}

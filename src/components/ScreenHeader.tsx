@@ -15,8 +15,7 @@ function AccountButton() {
     <Touchable
       aria-label={t('common.account')}
       onPress={() => navigation.navigate('Account')}
-      containerClassName="h-11 w-11"
-      className="items-center justify-center rounded-full bg-tab-bar"
+      className="h-11 w-11 items-center justify-center rounded-full bg-tab-bar"
     >
       <Text variant="label" color="white" allowFontScaling={false}>
         {getMonogram(useUserName())}

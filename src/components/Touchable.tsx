@@ -6,10 +6,15 @@ const PRESSED_SCALE = 0.97;
 
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'style'> {
   children: ReactNode;
-  /** Styles the visible box. */
+  /** Styles and sizes the visible box. */
   className?: string;
   /** Positions the control in its parent, for example `flex-1` or `self-start`. */
   containerClassName?: string;
+  /**
+   * Fills the height of a row that stretches its children. Under any other alignment, Yoga lets
+   * such a control take all available height, which a browser does not.
+   */
+  isStretched?: boolean;
 }
 
 /** The base of every control. Do not nest two: a screen reader cannot reach the inner one. */
@@ -17,11 +22,13 @@ export function Touchable({
   children,
   className = '',
   containerClassName = '',
+  isStretched = false,
   role = 'button',
   ...props
 }: TouchableProps) {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const growStyle = { flexGrow: isStretched ? 1 : 0 };
 
   // nativewind drops className on an animated view, so the styled box is a separate view.
   return (
@@ -32,8 +39,10 @@ export function Touchable({
       onPressOut={() => scale.set(withTiming(1, { duration: 140 }))}
       {...props}
     >
-      <Animated.View style={[{ flexGrow: 1 }, animatedStyle]}>
-        <View className={`grow ${className}`}>{children}</View>
+      <Animated.View style={[growStyle, animatedStyle]}>
+        <View className={className} style={growStyle}>
+          {children}
+        </View>
       </Animated.View>
     </Pressable>
   );

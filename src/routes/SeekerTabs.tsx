@@ -20,8 +20,7 @@ function ScanButton() {
     <Touchable
       aria-label={t('common.tabs.scan')}
       onPress={() => navigation.navigate('BoothScanner')}
-      containerClassName="h-[62px] w-[62px] max-[359px]:h-[52px] max-[359px]:w-[52px]"
-      className="items-center justify-center rounded-full bg-primary"
+      className="h-[62px] w-[62px] items-center justify-center rounded-full bg-primary max-[359px]:h-[52px] max-[359px]:w-[52px]"
     >
       <Icon name="scan" size={28} color="on-accent" />
     </Touchable>

@@ -43,6 +43,7 @@ function TabButton({ options, isSelected, onPress }: TabButtonProps) {
       aria-selected={isSelected}
       onPress={onPress}
       containerClassName="flex-1"
+      isStretched
       className="items-center justify-center gap-0.5"
     >
       {tabBarIcon?.({ focused: isSelected, color: '', size: 22 })}
