@@ -32,7 +32,7 @@ interface ScannerProps {
   /** One sentence under the frame. */
   hint?: string;
   frameTone?: FrameTone;
-  /** Ignores codes, for example while a result is open. A code still in view stays ignored. */
+  /** Defers new codes, for example while a result is open. */
   isPaused?: boolean;
   /** Called once per code that comes into view. */
   onScan(text: string): void;
@@ -64,7 +64,7 @@ export function Scanner({
   useKeepAwake();
 
   function handleDetection(text: string): void {
-    if (!isNewScan(text) || isPaused) return;
+    if (!isNewScan(text, isPaused)) return;
     resultsRef.current?.scrollTo({ y: 0, animated: false });
     onScan(text);
   }

@@ -17,7 +17,10 @@ test('accepts a code once however long it stays in view', () => {
 test('accepts each of two codes once when both are in view', () => {
   const isNewScan = createScanFilter();
 
-  expect(['first', 'second', 'first', 'second'].filter(isNewScan)).toEqual(['first', 'second']);
+  expect(['first', 'second', 'first', 'second'].filter((text) => isNewScan(text))).toEqual([
+    'first',
+    'second',
+  ]);
 });
 
 test('accepts a code again after it has been out of view for over 3 seconds', () => {
@@ -27,4 +30,10 @@ test('accepts a code again after it has been out of view for over 3 seconds', ()
   jest.advanceTimersByTime(3001);
 
   expect(isNewScan('code')).toBe(true);
+});
+
+test('accepts a code that came into view during a pause when the pause ends', () => {
+  const isNewScan = createScanFilter();
+
+  expect([isNewScan('code', true), isNewScan('code', false)]).toEqual([false, true]);
 });
