@@ -3,14 +3,17 @@ import { act, render } from '@testing-library/react-native';
 import { createStandInDevice, type StandInDevice } from '../dev/standIns/device';
 import type { Schemas } from '../src/api/types';
 import { App } from '../src/App';
+import type { KeyValueStore } from '../src/device/storage';
 import { createServices } from '../src/services/services';
 import { createFakeNetwork, SERVER_TIME, type FakeRoutes } from './fakeNetwork';
 import { createMemoryStorage } from './memoryStorage';
 
 interface RenderAppOptions {
-  /** Omit it to start signed out. */
+  /** Signs this user in. Omit it to start with the session in `storage`, or else signed out. */
   user?: Schemas['User'];
   routes?: FakeRoutes;
+  /** Pass the storage of an earlier render to simulate a restart. */
+  storage?: KeyValueStore;
   configureDevice?(device: StandInDevice): void;
 }
 
@@ -20,10 +23,15 @@ const queryClients: QueryClient[] = [];
 afterAll(() => queryClients.forEach((queryClient) => queryClient.clear()));
 
 /** Renders the whole app, in English, on stand-in adapters and a fake network. */
-export async function renderApp({ user, routes, configureDevice }: RenderAppOptions = {}) {
+export async function renderApp({
+  user,
+  routes,
+  storage = createMemoryStorage(),
+  configureDevice,
+}: RenderAppOptions = {}) {
   onlineManager.setOnline(true);
   const network = createFakeNetwork({ 'GET /me': user ?? null, ...routes });
-  const device = createStandInDevice(createMemoryStorage(), network);
+  const device = createStandInDevice(storage, network);
   configureDevice?.(device);
 
   const services = await createServices(device, 'https://api.example.com');

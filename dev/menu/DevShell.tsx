@@ -8,11 +8,12 @@ import { DevMenu, type DevMenuProps } from './DevMenu';
 
 const SIDE_BY_SIDE_MIN_WIDTH = 800;
 
-/** Shows the dev menu beside the app in a wide window, and behind a strip above it on a phone. */
+/** Shows the dev menu beside the app in a wide window, and behind a button at its edge on a phone. */
 export function DevShell({ children, ...menuProps }: DevMenuProps & { children: ReactNode }) {
   const [queryClient] = useState(() => new QueryClient());
   const [isOpen, setIsOpen] = useState(false);
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_MIN_WIDTH;
+  const insets = initialWindowMetrics?.insets;
   const menu = (
     <QueryClientProvider client={queryClient}>
       <DevMenu {...menuProps} onAction={() => setIsOpen(false)} />
@@ -32,22 +33,28 @@ export function DevShell({ children, ...menuProps }: DevMenuProps & { children: 
     );
   }
 
+  // The button floats, because the keyboard's avoidance assumes that the app fills the window.
   return (
     <ThemeProvider preference="system">
+      {children}
+      {isOpen && (
+        <View
+          className="absolute inset-0 bg-background px-4"
+          style={{ paddingTop: insets?.top, paddingBottom: insets?.bottom }}
+        >
+          {menu}
+        </View>
+      )}
       <Pressable
         role="button"
+        aria-label={isOpen ? 'Close dev menu' : 'Dev menu'}
         onPress={() => setIsOpen(!isOpen)}
-        className="items-center bg-tab-bar pb-1.5"
-        style={{ paddingTop: (initialWindowMetrics?.insets.top ?? 0) + 6 }}
+        className="absolute right-0 top-1/2 h-11 justify-center rounded-l-icon bg-tab-bar px-1.5"
       >
         <Text variant="badge" color="white">
-          {isOpen ? 'Close dev menu' : 'Dev menu'}
+          {isOpen ? 'Close' : 'Dev'}
         </Text>
       </Pressable>
-      <View className="flex-1">
-        {children}
-        {isOpen && <View className="absolute inset-0 bg-background p-4">{menu}</View>}
-      </View>
     </ThemeProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFailureMessage } from '../hooks/useFailureMessage';
 import type { IconName } from '../theme/icons';
 import { TONES, type Tone } from '../theme/tokens';
@@ -13,6 +14,7 @@ interface BannerProps {
 
 export function Banner({ message, icon, tone = 'warning' }: BannerProps) {
   const { color, tintClassName } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       accessible

@@ -4,14 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before the user leaves a screen with unsaved input. Pass false while a save navigates. */
-export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) {
+export function DiscardSheet(props: { onConfirm(): void; onClose(): void }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
-
-  if (!blockedAction) return null;
   return (
     <ConfirmSheet
       title={t('common.discard.title')}
@@ -19,6 +13,20 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) 
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       isDestructive
+      {...props}
+    />
+  );
+}
+
+/** Asks before the user leaves a screen with unsaved input. Pass false while a save navigates. */
+export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  return (
+    <DiscardSheet
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />

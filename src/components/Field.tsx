@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -21,6 +22,7 @@ export function Field({
 }: FieldProps & { counter?: ReactNode; children: ReactNode }) {
   const { t } = useTranslation();
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View className="gap-2">
       <View className="flex-row justify-between gap-3">

@@ -1,20 +1,26 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useBottomMargin } from '../hooks/useBottomInset';
 import { CONTENT_GAP } from '../theme/tokens';
 
+/** The surface of a `Footer`, for a screen that avoids the keyboard as a whole. */
+export function FooterPanel({ children }: { children: ReactNode }) {
+  return (
+    <View
+      className="gap-3 rounded-t-sheet bg-surface px-5 pt-3.5"
+      style={{ paddingBottom: useBottomMargin(), boxShadow: '0 -6px 20px rgba(28, 25, 23, 0.08)' }}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** The panel of main actions at the bottom of a screen. It rises with the keyboard. */
 export function Footer({ children }: { children: ReactNode }) {
-  const bottomMargin = useBottomMargin();
   return (
-    <KeyboardStickyView offset={{ opened: bottomMargin - CONTENT_GAP }}>
-      <View
-        className="gap-3 rounded-t-sheet bg-surface px-5 pt-3.5"
-        style={{ paddingBottom: bottomMargin, boxShadow: '0 -6px 20px rgba(28, 25, 23, 0.08)' }}
-      >
-        {children}
-      </View>
+    <KeyboardStickyView offset={{ opened: useBottomMargin() - CONTENT_GAP }}>
+      <FooterPanel>{children}</FooterPanel>
     </KeyboardStickyView>
   );
 }

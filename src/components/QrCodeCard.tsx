@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 import { useBrightScreen } from '../hooks/useBrightScreen';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -17,12 +17,20 @@ import { Text } from './Text';
 
 const MODULE_COUNT = 29;
 const QUIET_ZONE_MODULE_COUNT = 4;
-const CARD_PADDING = 17;
+const CARD_PADDING = 16;
+const BORDER_WIDTH = 1;
 const MAX_CODE_SIZE = 360;
 
-function useCodeSize(): number {
-  const { width } = useWindowDimensions();
-  return Math.min(width - 2 * (SCREEN_PADDING + CARD_PADDING), MAX_CODE_SIZE);
+/** Fits the code to the measured width. Until the first layout, it assumes a full-width card. */
+function useCodeSize() {
+  const estimatedWidth = useWindowDimensions().width - 2 * (SCREEN_PADDING + CARD_PADDING);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  // A hidden screen measures 0.
+  const width = measuredWidth || estimatedWidth;
+  return {
+    size: Math.min(Math.floor(width) - 2 * BORDER_WIDTH, MAX_CODE_SIZE),
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => setMeasuredWidth(nativeEvent.layout.width),
+  };
 }
 
 export function QrCodeSkeleton() {
@@ -60,7 +68,7 @@ export function QrCodeCard({
 }: QrCodeCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const size = useCodeSize();
+  const { size, onLayout } = useCodeSize();
   const isOnline = useIsOnline();
   const isExpired = useServerTime((now) => now.getTime() > Date.parse(qrToken.expiresAt));
   const time = getJapanTime(qrToken.expiresAt);
@@ -68,7 +76,7 @@ export function QrCodeCard({
 
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-3" onLayout={onLayout}>
         <IconTile icon="qrCode" />
         <View className="flex-1">
           <Text variant="label">{title}</Text>
@@ -80,7 +88,7 @@ export function QrCodeCard({
           <RefreshCountdown issuedAt={qrToken.issuedAt} refreshSeconds={refreshSeconds} />
         )}
       </View>
-      <View className="items-center justify-center self-center overflow-hidden rounded-control border border-border">
+      <View className="max-w-full items-center justify-center self-center overflow-hidden rounded-control border border-border">
         <View
           accessible
           role="img"
@@ -98,7 +106,11 @@ export function QrCodeCard({
         </View>
         {isExpired && isRefreshing && (
           <View className="absolute">
-            <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+            <ActivityIndicator
+              size="large"
+              color={colors.primary}
+              aria-label={t('common.loading')}
+            />
           </View>
         )}
         {isExpired && !isRefreshing && (

@@ -4,11 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomMargin } from '../hooks/useBottomInset';
+import { CONTENT_GAP } from '../theme/tokens';
 import { Text } from './Text';
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
@@ -39,13 +41,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...}>}`. Its content
- * renders at the app's root, so it sees the app-wide contexts but not those of its screen.
- */
-export function Sheet({ title, onClose, children }: SheetProps) {
+function PresentedSheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -73,8 +70,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top}
-      maxDynamicContentSize={height - insets.top - 12}
+      topInset={insets.top + CONTENT_GAP}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
       handleComponent={SheetHandle}
@@ -99,4 +95,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...}>}`. Its content
+ * renders at the app's root, so it sees the app-wide contexts but not those of its screen.
+ */
+export function Sheet(props: SheetProps) {
+  // A sheet lies above every screen, so it would cover one that a notification opens.
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { IconName } from '../theme/icons';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ export function SuccessMark({ icon, title, message }: SuccessMarkProps) {
   const scale = useSharedValue(0.4);
   useEffect(() => scale.set(withSpring(1, { duration: 500, dampingRatio: 0.55 })), [scale]);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useAnnouncement(title);
 
   return (
     <View className="items-center gap-2 py-4">

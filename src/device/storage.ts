@@ -15,7 +15,9 @@ export function createNativeSecureStore(): KeyValueStore {
   // The value stays out of backups that are restored to another phone.
   const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
   return {
-    getItem: (key) => SecureStore.getItemAsync(key, options),
+    // Android's keystore can fail to decrypt a value. A rejection would leave the app on its splash
+    // screen at every launch, whereas a missing value leads to a new sign-in.
+    getItem: (key) => SecureStore.getItemAsync(key, options).catch(() => null),
     setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
     removeItem: (key) => SecureStore.deleteItemAsync(key, options),
   };

@@ -16,9 +16,10 @@ export function getJapanTime(instant: Date | string): string {
   return toJapanIsoString(instant).slice(11, 16);
 }
 
-/** Returns the instant of `date` (YYYY-MM-DD) and `time` (HH:MM) in Japan. */
-export function getJapanInstant(date: string, time = '00:00'): Date {
-  return new Date(`${date}T${time}:00+09:00`);
+/** Returns the instant of `date` (YYYY-MM-DD) and `time` (HH:MM, up to 24:00) in Japan. */
+export function getJapanInstant(date: string, time: string): Date {
+  const minuteCount = Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+  return new Date(Date.parse(date) + minuteCount * 60_000 - JAPAN_OFFSET_MS);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
