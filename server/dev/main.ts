@@ -5,6 +5,7 @@ import { createPool } from '../src/db/pool.ts';
 import { startWorker } from '../src/jobs/worker.ts';
 import { createLogger } from '../src/logger.ts';
 import { createSmtpMailer } from '../src/mail/mailer.ts';
+import { createDispatchQueue } from '../src/realtime/dispatch.ts';
 import { startServer } from '../src/server.ts';
 import { systemClock } from '../src/time/clock.ts';
 import { createDevConfig } from './config.ts';
@@ -37,6 +38,7 @@ async function startDevServer(): Promise<void> {
     mailer: createSmtpMailer(config),
     pushSender: new FakePushSender(),
     giftProvider: new FakeGiftProvider(),
+    dispatchQueue: createDispatchQueue(),
   };
   await seedDatabase(dependencies);
   const { port } = await startServer(dependencies, createDevApp(dependencies));

@@ -1,13 +1,13 @@
 -- Up Migration
 
 -- A deleted account keeps its row, with a null email, so that ledger rows keep their foreign key.
--- auth_id is the WebAuthn user handle.
+-- auth_id is the WebAuthn user handle. The collation of email lets its index serve a prefix search.
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   auth_id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   role text NOT NULL CHECK (role IN ('seeker', 'staff', 'recruiter')),
   company_id uuid REFERENCES companies,
-  email text UNIQUE,
+  email text COLLATE "C" UNIQUE,
   display_name text,
   language text NOT NULL DEFAULT 'ja' CHECK (language IN ('ja', 'en')),
   created_at timestamptz NOT NULL,

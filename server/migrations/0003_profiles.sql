@@ -4,7 +4,7 @@
 CREATE TABLE profiles (
   user_id uuid PRIMARY KEY REFERENCES users,
   name text NOT NULL,
-  name_kana text NOT NULL,
+  name_kana text COLLATE "C" NOT NULL,
   search_key text NOT NULL,
   birth_year integer NOT NULL,
   prefecture text NOT NULL,
@@ -16,3 +16,9 @@ CREATE TABLE profiles (
   education text,
   updated_at timestamptz NOT NULL
 );
+
+CREATE INDEX profiles_name_kana_index ON profiles (name_kana);
+
+-- Indexes the characters of search_key, which narrows a substring search without an extension.
+CREATE INDEX profiles_search_characters_index ON profiles
+  USING gin (string_to_array(search_key, NULL)) WITH (fastupdate = off);

@@ -28,11 +28,12 @@ CREATE TABLE seminars (
 );
 CREATE INDEX seminars_fair_id_index ON seminars (fair_id);
 
+-- The collation of number lets its index serve a prefix search.
 CREATE TABLE reservations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
   fair_id uuid NOT NULL REFERENCES fairs,
-  number text NOT NULL,
+  number text COLLATE "C" NOT NULL,
   note text,
   status text NOT NULL CHECK (status IN ('reserved', 'checked_in', 'cancelled')),
   created_at timestamptz NOT NULL,

@@ -4,6 +4,7 @@ import type { Config } from './config.ts';
 import type { GiftProvider } from './features/gifts/giftProvider.ts';
 import type { PushSender } from './features/notifications/pushSender.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { DispatchQueue } from './realtime/dispatch.ts';
 import type { Clock } from './time/clock.ts';
 
 /** What an entry point (production, dev, test or back office) passes to the services. */
@@ -15,4 +16,5 @@ export interface Dependencies {
   mailer: Mailer;
   pushSender: PushSender;
   giftProvider: GiftProvider;
+  dispatchQueue: DispatchQueue;
 }

@@ -7,6 +7,7 @@ import { createInventoryGiftProvider } from './features/gifts/inventoryGiftProvi
 import type { PushSender } from './features/notifications/pushSender.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { createDispatchQueue } from './realtime/dispatch.ts';
 import { systemClock } from './time/clock.ts';
 
 /** No push transport is connected, so a push is logged, without its recipient or text. */
@@ -37,6 +38,7 @@ export async function openDependencies(
     mailer: createSmtpMailer(config),
     pushSender: createLoggingPushSender(logger),
     giftProvider: createInventoryGiftProvider(pool),
+    dispatchQueue: createDispatchQueue(),
   };
 }
 

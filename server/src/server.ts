@@ -17,7 +17,7 @@ const HTTP_TIMEOUTS = {
 
 type FetchHandler = Parameters<typeof getRequestListener>[0];
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops listening, closes the sockets and waits for the requests in flight. */
   close(): Promise<void>;

@@ -1,4 +1,4 @@
-export interface ApiResponse {
+interface ApiResponse {
   status: number;
   body: ReturnType<typeof JSON.parse>;
 }

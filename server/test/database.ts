@@ -6,7 +6,7 @@ import { replaceDatabaseName, runMaintenanceStatement } from '../dev/databases.t
 import { migrateDatabase } from '../src/db/migrations.ts';
 import { createLogger } from '../src/logger.ts';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

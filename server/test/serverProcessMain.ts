@@ -6,6 +6,7 @@ import { createApp } from '../src/app.ts';
 import { createPool } from '../src/db/pool.ts';
 import { createInventoryGiftProvider } from '../src/features/gifts/inventoryGiftProvider.ts';
 import { createLogger } from '../src/logger.ts';
+import { createDispatchQueue } from '../src/realtime/dispatch.ts';
 import { startServer } from '../src/server.ts';
 
 const config = createDevConfig(process.env);
@@ -20,6 +21,7 @@ const dependencies = {
   mailer: new Mailbox(),
   pushSender: new FakePushSender(),
   giftProvider: createInventoryGiftProvider(pool),
+  dispatchQueue: createDispatchQueue(),
 };
 const server = await startServer(dependencies, createApp(dependencies), '127.0.0.1');
 

@@ -6,7 +6,7 @@ import { SOCKET_PROTOCOL } from '../src/realtime/handshake.ts';
 
 const EVENT_TIMEOUT_MS = 20_000;
 
-export type ReceivedEvent = ReturnType<typeof JSON.parse>;
+type ReceivedEvent = ReturnType<typeof JSON.parse>;
 export type SocketClient = Awaited<ReturnType<typeof openSocket>>;
 
 /** Connects to `server` as `user` and records every event. Rejects if the handshake is refused. */

@@ -7,7 +7,7 @@ import type { TestServer } from './testServer.ts';
 const FLAGS = { userPresent: 0x01, userVerified: 0x04, attestedCredentialData: 0x40 };
 const ICLOUD_KEYCHAIN_AAGUID = Buffer.from('fbfc3007154e4ecc8c0b6e020557d7bd', 'hex');
 
-export interface CeremonyOverrides {
+interface CeremonyOverrides {
   origin?: string;
   rpId?: string;
   isUserVerified?: boolean;
@@ -64,7 +64,11 @@ export class SoftwareAuthenticator {
   }
 
   private buildAuthenticatorData(extraFlags: number, overrides: CeremonyOverrides): Buffer {
-    const { rpId = new URL(this.origin).hostname, isUserVerified = true, signCount = 0 } = overrides;
+    const {
+      rpId = new URL(this.origin).hostname,
+      isUserVerified = true,
+      signCount = 0,
+    } = overrides;
     const flags = FLAGS.userPresent | (isUserVerified ? FLAGS.userVerified : 0) | extraFlags;
     const counter = Buffer.alloc(4);
     counter.writeUInt32BE(signCount);

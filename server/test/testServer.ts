@@ -8,6 +8,7 @@ import { createApp } from '../src/app.ts';
 import { createPool } from '../src/db/pool.ts';
 import { createWorkerOptions } from '../src/jobs/worker.ts';
 import { createLogger } from '../src/logger.ts';
+import { createDispatchQueue } from '../src/realtime/dispatch.ts';
 import { startServer } from '../src/server.ts';
 import { createApiClient, type ApiClient } from './apiClient.ts';
 import { createTemporaryDatabase } from './database.ts';
@@ -49,6 +50,7 @@ export async function startTestServer({
     mailer: mailbox,
     pushSender: new FakePushSender(),
     giftProvider: new FakeGiftProvider(),
+    dispatchQueue: createDispatchQueue(),
   };
   const server = await startServer(dependencies, createHttpApp(dependencies), '127.0.0.1');
   const url = `http://127.0.0.1:${server.port}`;

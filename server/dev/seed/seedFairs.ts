@@ -9,7 +9,7 @@ const UPCOMING_FAIR_COUNT = 4;
 const SATURDAY = 6;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-export interface FairPlan {
+interface FairPlan {
   format: FairFormat;
   date: string;
   closeAt: string;

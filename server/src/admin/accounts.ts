@@ -1,8 +1,8 @@
-import { queryOptionalRow, queryRows, runTransaction, type Database } from '../db/query.ts';
+import { queryOptionalRow, runTransaction, type Database } from '../db/query.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Role } from '../enums.ts';
+import { createRevocationEvent, deleteSessions } from '../features/auth/sessions.ts';
 import { dispatchUpdates } from '../realtime/dispatch.ts';
-import type { AddressedEvent } from '../realtime/events.ts';
 
 type ManagedRole = Exclude<Role, 'seeker'>;
 
@@ -21,14 +21,6 @@ export function findCompanyFault(role: ManagedRole, hasCompany: boolean): string
   if (role === 'recruiter' && !hasCompany) return 'A recruiter needs a company key';
   if (role === 'staff' && hasCompany) return 'Venue staff must not have a company key';
   return undefined;
-}
-
-export async function deleteSessions(database: Database, userIds: string[]): Promise<void> {
-  await queryRows(database, 'DELETE FROM sessions WHERE user_id = ANY($1)', [userIds]);
-}
-
-export function createRevocationEvent(userId: string): AddressedEvent {
-  return { audiences: [`user:${userId}`], event: { type: 'session.revoked' } };
 }
 
 async function getCompanyId(database: Database, companyKey: string): Promise<string> {

@@ -1,7 +1,7 @@
 import { queryOptionalRow, queryRows, type Database } from '../db/query.ts';
 import type { FairFormat, FairStatus } from '../enums.ts';
 
-export interface FairSummary {
+export interface ListedFair {
   id: string;
   /** The organizer's key, or the id of a fair that was not imported. */
   key: string;
@@ -20,12 +20,12 @@ const SELECT_FAIRS = `
     count(*) FILTER (WHERE reservations.status = 'checked_in')::int AS "checkIns"
   FROM fairs LEFT JOIN reservations ON reservations.fair_id = fairs.id`;
 
-export function listFairs(database: Database): Promise<FairSummary[]> {
+export function listFairs(database: Database): Promise<ListedFair[]> {
   return queryRows(database, `${SELECT_FAIRS} GROUP BY fairs.id ORDER BY date, open_at, key`);
 }
 
-export async function getFair(database: Database, key: string): Promise<FairSummary> {
-  const fair = await queryOptionalRow<FairSummary>(
+export async function getFair(database: Database, key: string): Promise<ListedFair> {
+  const fair = await queryOptionalRow<ListedFair>(
     database,
     `${SELECT_FAIRS} WHERE $1 IN (import_key, fairs.id::text) GROUP BY fairs.id`,
     [key],

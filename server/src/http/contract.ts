@@ -6,6 +6,8 @@ const errorResponse = {
   content: { 'application/json': { schema: ErrorBodySchema } },
 };
 
+export const ERROR_RESPONSES = { '4XX': errorResponse, '5XX': errorResponse };
+
 export function describeJsonBody<Schema extends z.ZodType>(schema: Schema) {
   // Without `required`, zod-openapi skips the validation of an absent body.
   return { required: true, content: { 'application/json': { schema } } } as const;
@@ -14,15 +16,13 @@ export function describeJsonBody<Schema extends z.ZodType>(schema: Schema) {
 export function describeJsonResponse<Schema extends z.ZodType>(schema: Schema) {
   return {
     200: { description: 'Success', content: { 'application/json': { schema } } },
-    '4XX': errorResponse,
-    '5XX': errorResponse,
+    ...ERROR_RESPONSES,
   };
 }
 
 export const EMPTY_RESPONSE = {
   204: { description: 'Success' },
-  '4XX': errorResponse,
-  '5XX': errorResponse,
+  ...ERROR_RESPONSES,
 };
 
 export function createListSchema<Item extends z.ZodType>(item: Item) {

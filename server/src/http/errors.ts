@@ -1,4 +1,9 @@
 import { z } from '@hono/zod-openapi';
+import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../db/pool.ts';
+
+// The trigger function reject_deleted_user raises it.
+const DELETED_USER_SQL_STATE = 'MG001';
 
 const STATUS_BY_CODE = {
   validation_failed: 400,
@@ -25,7 +30,7 @@ const STATUS_BY_CODE = {
   mail_unavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_CODE;
+type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 const FieldErrorSchema = z.object({ field: z.string(), message: z.string() });
 type FieldError = z.infer<typeof FieldErrorSchema>;
@@ -55,4 +60,16 @@ export class ApiError extends Error {
     super(message);
     this.status = STATUS_BY_CODE[code];
   }
+}
+
+/** Returns the error that the client receives for `err`, and logs `err` unless it is a refusal. */
+export function toApiError(err: unknown, logger: Logger): ApiError {
+  if (err instanceof ApiError) return err;
+  if (err instanceof Error && 'code' in err && err.code === DELETED_USER_SQL_STATE) {
+    return new ApiError('unauthenticated', 'The account was deleted during the request');
+  }
+  logger.error({ err }, 'Request failed');
+  return err instanceof Error && isDatabaseUnavailable(err)
+    ? new ApiError('service_unavailable', 'Database is unavailable')
+    : new ApiError('internal_error', 'Internal server error');
 }

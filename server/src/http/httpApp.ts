@@ -5,13 +5,12 @@ import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
-import { isDatabaseUnavailable } from '../db/pool.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { ApiError } from './errors.ts';
+import { ApiError, toApiError } from './errors.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
-export interface HttpEnvironment {
+interface HttpEnvironment {
   Bindings: HttpBindings;
   Variables: { requestId: string };
 }
@@ -71,18 +70,13 @@ export function createHttpApp({ clock, logger }: Dependencies): HttpApp {
   app.notFound((context) => sendError(context, new ApiError('not_found', 'No such route')));
 
   app.onError((err, context) => {
-    if (err instanceof ApiError) return sendError(context, err);
     if (err instanceof HTTPException && err.status < 500) {
       return sendError(context, new ApiError('validation_failed', err.message));
     }
     if (err === context.env.incoming.errored) {
       return sendError(context, new ApiError('validation_failed', 'Request body was aborted'));
     }
-    logger.error({ err, requestId: context.var.requestId }, 'Request failed');
-    if (isDatabaseUnavailable(err)) {
-      return sendError(context, new ApiError('service_unavailable', 'Database is unavailable'));
-    }
-    return sendError(context, new ApiError('internal_error', 'Internal server error'));
+    return sendError(context, toApiError(err, logger.child({ requestId: context.var.requestId })));
   });
 
   return app;

@@ -31,3 +31,5 @@ export const TimeCursorSchema = z
   .regex(/^[0-9]{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
   .transform((cursor) => ({ time: new Date(parseInt(cursor, 10)), id: cursor.slice(-36) }));
 export type TimeCursor = z.infer<typeof TimeCursorSchema>;
+
+export const TimeCursorQuerySchema = z.object({ cursor: TimeCursorSchema.optional() });

@@ -1,21 +1,18 @@
 import { createHmac } from 'node:crypto';
+import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Config } from '../config.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from './errors.ts';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
 }
 
-/** Counts one use of `limit` by `key`, and throws `rate_limited` past `limit.maxCount`. */
-export async function consumeRateLimit(
-  { pool, config }: Dependencies,
-  limit: RateLimit,
-  key: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(pool: Pool, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -25,11 +22,21 @@ export async function consumeRateLimit(
     points: limit.maxCount,
     duration: limit.windowSeconds,
   });
-  // Hashing bounds the key's length and keeps addresses out of the table.
-  const hashedKey = createHmac('sha256', config.HMAC_SECRET).update(key).digest('base64url');
+}
 
+/** Hashing bounds the key's length and keeps addresses out of the table. */
+function hashKey(config: Config, key: string): string {
+  return createHmac('sha256', config.HMAC_SECRET).update(key).digest('base64url');
+}
+
+/** Counts one use of `limit` by `key`, and throws `rate_limited` past `limit.maxCount`. */
+export async function consumeRateLimit(
+  { pool, config }: Dependencies,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
   try {
-    await limiter.consume(hashedKey);
+    await createLimiter(pool, limit).consume(hashKey(config, key));
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new ApiError(
@@ -37,4 +44,13 @@ export async function consumeRateLimit(
       `Limit ${limit.name} allows ${limit.maxCount} requests in ${limit.windowSeconds} seconds`,
     );
   }
+}
+
+/** Reverts one call of `consumeRateLimit`, for a limit that counts only failures. */
+export async function refundRateLimit(
+  { pool, config }: Dependencies,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await createLimiter(pool, limit).reward(hashKey(config, key));
 }

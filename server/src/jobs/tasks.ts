@@ -7,8 +7,10 @@ import {
 } from '../features/notifications/cancellationMail.ts';
 import {
   announceCancellation,
+  announceDateChange,
   announceFair,
   type Cancellation,
+  type DateChange,
 } from '../features/notifications/fairNotices.ts';
 import type { PushRequest } from '../features/notifications/pushSender.ts';
 import { sendScheduledNotifications } from '../features/notifications/scheduledNotifications.ts';
@@ -20,6 +22,7 @@ declare global {
     interface Tasks {
       send_push: PushRequest;
       announce_fair: { fairId: string };
+      announce_date_change: DateChange;
       announce_cancellation: Cancellation;
       send_cancellation_mail: CancellationMailRequest;
     }
@@ -40,6 +43,7 @@ export function createTaskList(dependencies: Dependencies): TaskList {
     purge_expired_rows: () => purgeExpiredRows(dependencies),
     send_push: (request) => sendPush(dependencies, request),
     announce_fair: ({ fairId }) => announceFair(dependencies, fairId),
+    announce_date_change: (change) => announceDateChange(dependencies, change),
     announce_cancellation: (cancellation) => announceCancellation(dependencies, cancellation),
     send_cancellation_mail: (request) => sendCancellationMail(dependencies, request),
   };

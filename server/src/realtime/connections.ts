@@ -1,7 +1,6 @@
 import type { WebSocket } from 'ws';
-import { queryRows } from '../db/query.ts';
 import type { Dependencies } from '../dependencies.ts';
-import type { SessionUser } from '../features/auth/sessions.ts';
+import { filterActiveSessionIds, type SessionUser } from '../features/auth/sessions.ts';
 import { CLOSE_CODES, type ServerEvent } from './contract.ts';
 import type { Audience } from './events.ts';
 
@@ -69,19 +68,13 @@ export function pingConnections(connections: Connection[]): void {
 
 /** Closes the connections whose session has expired or been revoked, or whose user is inactive. */
 export async function closeEndedSessions(
-  { pool, clock }: Dependencies,
+  dependencies: Dependencies,
   connections: Connection[],
 ): Promise<void> {
   if (connections.length === 0) return;
-  const sessions = await queryRows<{ id: string }>(
-    pool,
-    `SELECT sessions.id FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.id = ANY($1) AND sessions.expires_at > $2
-       AND users.deactivated_at IS NULL AND users.deleted_at IS NULL`,
-    [connections.map(({ user }) => user.sessionId), clock.now()],
-  );
-  const validIds = new Set(sessions.map(({ id }) => id));
+  const sessionIds = connections.map(({ user }) => user.sessionId);
+  const activeIds = await filterActiveSessionIds(dependencies, sessionIds);
   for (const { socket, user } of connections) {
-    if (!validIds.has(user.sessionId)) socket.close(CLOSE_CODES.sessionEnded, 'Session ended');
+    if (!activeIds.has(user.sessionId)) socket.close(CLOSE_CODES.sessionEnded, 'Session ended');
   }
 }

@@ -1,9 +1,11 @@
 import { z } from '@hono/zod-openapi';
+import { RoleSchema } from '../enums.ts';
 import {
   MessageReadEventSchema,
   MessageSchema,
   MessageSendEventSchema,
 } from '../features/chat/schemas.ts';
+import { ERROR_RESPONSES } from '../http/contract.ts';
 import { ErrorCodeSchema } from '../http/errors.ts';
 import type { HttpApp } from '../http/httpApp.ts';
 import { ChangeEventSchema } from './events.ts';
@@ -38,19 +40,20 @@ const ServerEventSchema = z.union([
 ]);
 export type ServerEvent = z.infer<typeof ServerEventSchema>;
 
-/** Adds the socket's events to the OpenAPI document, from which the app's types are generated. */
-export function registerSocketContract(app: HttpApp): void {
-  app.openAPIRegistry.register('SocketProtocol', SocketProtocolSchema);
-  app.openAPIRegistry.register('ChangeEvent', ChangeEventSchema);
-  app.openAPIRegistry.register(
-    'ClientEvent',
-    ClientEventSchema.describe(
-      `A JSON frame that a client sends on GET ${SOCKET_PATH}. The handshake offers two ` +
-        'subprotocols: SocketProtocol, then the session token.',
-    ),
-  );
-  app.openAPIRegistry.register(
-    'ServerEvent',
-    ServerEventSchema.describe(`A JSON frame that the server sends on GET ${SOCKET_PATH}.`),
-  );
+/** Adds the socket and its events to the OpenAPI document, which generates the app's types. */
+export function registerSocketContract({ openAPIRegistry: registry }: HttpApp): void {
+  registry.registerPath({
+    method: 'get',
+    path: SOCKET_PATH,
+    summary: 'Open the WebSocket',
+    description:
+      'The handshake offers two subprotocols: SocketProtocol, then the session token. ' +
+      'The client then sends ClientEvent frames and receives ServerEvent frames.',
+    'x-roles': RoleSchema.options,
+    responses: { 101: { description: 'Switching protocols' }, ...ERROR_RESPONSES },
+  });
+  registry.register('SocketProtocol', SocketProtocolSchema);
+  registry.register('ChangeEvent', ChangeEventSchema);
+  registry.register('ClientEvent', ClientEventSchema);
+  registry.register('ServerEvent', ServerEventSchema);
 }

@@ -1,4 +1,3 @@
-import type { Pool } from 'pg';
 import { queryRows } from '../db/query.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { PushRequest } from '../features/notifications/pushSender.ts';
@@ -9,13 +8,15 @@ export interface Updates {
   pushes?: PushRequest[];
 }
 
-interface DispatchQueue {
+export interface DispatchQueue {
   pendingUpdates: Updates[];
   /** Resolves when the latest batch, which takes all of `pendingUpdates`, has been published. */
   lastBatch: Promise<void>;
 }
 
-const queuesByPool = new WeakMap<Pool, DispatchQueue>();
+export function createDispatchQueue(): DispatchQueue {
+  return { pendingUpdates: [], lastBatch: Promise.resolve() };
+}
 
 async function publishBatch({ pool, logger }: Dependencies, batch: Updates[]): Promise<void> {
   const payloads = batch.flatMap(({ events = [] }) => events.map((event) => JSON.stringify(event)));
@@ -46,9 +47,7 @@ async function publishBatch({ pool, logger }: Dependencies, batch: Updates[]): P
  * events of one statement once.
  */
 export function dispatchUpdates(dependencies: Dependencies, updates: Updates): Promise<void> {
-  const { pool } = dependencies;
-  const queue = queuesByPool.get(pool) ?? { pendingUpdates: [], lastBatch: Promise.resolve() };
-  queuesByPool.set(pool, queue);
+  const queue = dependencies.dispatchQueue;
 
   if (queue.pendingUpdates.length === 0) {
     queue.lastBatch = queue.lastBatch.then(() =>

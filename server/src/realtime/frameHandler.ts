@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Dependencies } from '../dependencies.ts';
 import { sendMessage } from '../features/chat/messages.ts';
-import { ApiError } from '../http/errors.ts';
+import { ApiError, toApiError } from '../http/errors.ts';
 import { sendEvent, type Connection } from './connections.ts';
 import { ClientEventSchema, CLOSE_CODES, type ServerEvent } from './contract.ts';
 import { SerialQueue } from './serialQueue.ts';
@@ -41,10 +41,8 @@ async function answerFrame(
   try {
     const message = await sendMessage(dependencies, user, event);
     return { type: 'message.ack', clientId: event.clientId, message };
-  } catch (err) {
-    if (err instanceof ApiError) return createRefusal(frame, err);
-    dependencies.logger.error({ err }, 'Failed to send a message');
-    return createRefusal(frame, new ApiError('internal_error', 'Internal server error'));
+  } catch (error) {
+    return createRefusal(frame, toApiError(error, dependencies.logger));
   }
 }
 

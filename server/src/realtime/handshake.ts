@@ -3,7 +3,7 @@ import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { Dependencies } from '../dependencies.ts';
 import { findSessionUser, type SessionUser } from '../features/auth/sessions.ts';
-import { ApiError } from '../http/errors.ts';
+import { ApiError, toApiError } from '../http/errors.ts';
 import { SOCKET_PATH, SocketProtocolSchema } from './contract.ts';
 
 export const SOCKET_PROTOCOL = SocketProtocolSchema.enum.meguri;
@@ -28,9 +28,7 @@ export async function authenticateHandshake(
 
 export function refuseHandshake({ logger }: Dependencies, stream: Duplex, err: unknown): void {
   const requestId = randomUUID();
-  if (!(err instanceof ApiError)) logger.error({ err, requestId }, 'Socket handshake failed');
-  const { status, code, message } =
-    err instanceof ApiError ? err : new ApiError('internal_error', 'Internal server error');
+  const { status, code, message } = toApiError(err, logger.child({ requestId }));
   const body = JSON.stringify({ code, message, requestId });
   const lines = [
     `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,

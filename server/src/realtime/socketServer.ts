@@ -16,7 +16,7 @@ export const HEARTBEAT_INTERVAL_MS = 30_000;
 export const MAX_FRAME_BYTES = 32 * 1024;
 const CLOSE_TIMEOUT_MS = 2_000;
 
-export interface SocketServer {
+interface SocketServer {
   close(): Promise<void>;
 }
 

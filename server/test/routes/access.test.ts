@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { openSocket } from '../socketClient.ts';
 import { test } from '../test.ts';
 import { OPERATIONS } from './openApiOperations.ts';
 import { createRouteScenario, createVenue, PRIVATE_MARKER } from './routeScenario.ts';
@@ -17,8 +18,20 @@ function listForbiddenTexts(callerName, { seeker }) {
   return [...identity, PRIVATE_MARKER];
 }
 
-test('the table has a row for every route in openapi.json', () => {
-  expect(ROUTE_TABLE.map(([route]) => route).sort()).toEqual([...OPERATIONS.keys()].sort());
+test('the table has a row for every route in openapi.json but the socket', () => {
+  const routes = ROUTE_TABLE.map(([route]) => route);
+
+  expect([...routes, 'GET /ws'].sort()).toEqual([...OPERATIONS.keys()].sort());
+});
+
+test('GET /ws accepts every caller but nobody', async ({ server }) => {
+  const { callers } = await createRouteScenario(server, await createVenue(server));
+
+  await expect(openSocket(server, { token: 'unknown' })).rejects.toThrow('401');
+  for (const callerName of CALLER_NAMES.filter((name) => name !== 'nobody')) {
+    const { socket } = await openSocket(server, callers[callerName]);
+    expect(socket.readyState, callerName).toBe(socket.OPEN);
+  }
 });
 
 test.for(ROUTE_TABLE)(

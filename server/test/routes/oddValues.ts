@@ -26,7 +26,7 @@ export const ODD_STRINGS = [
   ...fc.sample(fc.string({ unit: 'binary', minLength: 1 }), { seed: SEED, numRuns: 6 }),
 ];
 
-export const ODD_VALUES: unknown[] = [
+const ODD_VALUES: unknown[] = [
   ...ODD_STRINGS,
   null,
   true,

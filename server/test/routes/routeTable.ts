@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SAMPLE_PROFILE } from '../fixtures/users.ts';
 import type { CallerName, RouteScenario } from './routeScenario.ts';
 
-export interface RouteInput {
+interface RouteInput {
   /** By default, a path parameter takes the scenario's id of the same name. */
   params?: Record<string, string>;
   query?: Record<string, string>;
@@ -10,7 +10,7 @@ export interface RouteInput {
 }
 
 /** A caller that is left out gets 401 if it is `nobody`, and 403 otherwise. */
-export type Statuses = Partial<Record<CallerName, number>>;
+type Statuses = Partial<Record<CallerName, number>>;
 
 type RouteRow = [
   route: string,

@@ -3,13 +3,13 @@ import type { Command } from 'commander';
 import { changeFairStatus, countActiveReservations } from '../../features/fairs/lifecycle.ts';
 import { normalizeWidth } from '../../text/normalize.ts';
 import { getJapanDate } from '../../time/japanTime.ts';
-import { getFair, listFairs, type FairSummary } from '../fairs.ts';
+import { getFair, listFairs, type ListedFair } from '../fairs.ts';
 import { createFairArgument } from './arguments.ts';
 import type { CommandContext } from './context.ts';
 
 const YES_DESCRIPTION = 'do not ask for confirmation';
 
-function describeFair({ key, date, venue }: FairSummary): string {
+function describeFair({ key, date, venue }: ListedFair): string {
   return `${key} (${date}, ${venue})`;
 }
 

@@ -1,6 +1,7 @@
 import { queryRows } from '../../db/query.ts';
 import type { Role } from '../../enums.ts';
-import { deleteSessions, findCompanyFault, SEEKER_ADDRESS_MESSAGE } from '../accounts.ts';
+import { deleteSessions } from '../../features/auth/sessions.ts';
+import { findCompanyFault, SEEKER_ADDRESS_MESSAGE } from '../accounts.ts';
 import { ACCOUNTS_SHEET } from '../workbook/sheets.ts';
 import type { ImportContext } from './context.ts';
 import { readRows } from './readRows.ts';

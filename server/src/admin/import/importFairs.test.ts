@@ -26,6 +26,21 @@ test('announces a new fair once', async ({ server }) => {
   expect((await seeker.api.get('/me/notifications')).body.items).toHaveLength(1);
 });
 
+test('announces a new date only to the seekers who have reserved the fair', async ({ server }) => {
+  await importFair(server);
+  await server.runJobs();
+  const [reserver, otherSeeker] = [await createSeeker(server), await createSeeker(server)];
+  await reserver.api.put(`/fairs/${(await getListedFair(server)).id}/reservation`, {});
+
+  await importFair(server, { Date: '2027/2/20' });
+  await server.runJobs();
+
+  expect((await reserver.api.get('/me/notifications')).body.items).toMatchObject([
+    { kind: 'fair_announced', fair: { date: '2027-02-20' } },
+  ]);
+  expect((await otherSeeker.api.get('/me/notifications')).body.items).toEqual([]);
+});
+
 test('does not announce a past fair', async ({ server }) => {
   const seeker = await createSeeker(server);
 

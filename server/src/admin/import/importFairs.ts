@@ -1,5 +1,9 @@
 import { queryRows } from '../../db/query.ts';
 import type { FairStatus } from '../../enums.ts';
+import {
+  enqueueDateChangeNotices,
+  enqueueFairAnnouncement,
+} from '../../features/notifications/fairNotices.ts';
 import { addDays, getJapanDate, getJapanInstant } from '../../time/japanTime.ts';
 import { FAIRS_SHEET, SEMINARS_SHEET } from '../workbook/sheets.ts';
 import type { ImportContext } from './context.ts';
@@ -53,8 +57,7 @@ async function moveSeminarsToFairDates({ transaction, changes }: ImportContext, 
   }
 }
 
-/** Returns the ids of the new fairs that are not in the past. */
-export async function importFairs(context: ImportContext): Promise<string[]> {
+export async function importFairs(context: ImportContext): Promise<void> {
   const today = getJapanDate(context.now);
   const columnNames = [...Object.keys(FAIRS_SHEET.columns), 'status'];
   const storedFairs = await loadStoredRows<StoredFair>(context, FAIRS_SHEET, columnNames);
@@ -77,7 +80,11 @@ export async function importFairs(context: ImportContext): Promise<string[]> {
     context,
     fairs.map(({ id }) => id),
   );
-  return fairs.filter(({ stored, values }) => !stored && values.date >= today).map(({ id }) => id);
+  for (const { id, stored, values } of fairs) {
+    if (values.date < today || values.date === stored?.date) continue;
+    if (stored) await enqueueDateChangeNotices(context.transaction, id);
+    else await enqueueFairAnnouncement(context.transaction, id);
+  }
 }
 
 export async function importSeminars(context: ImportContext): Promise<void> {

@@ -1,10 +1,10 @@
 import type { Sheet } from 'read-excel-file/node';
 import { runTransaction } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { notifyFairAnnounced } from '../../features/notifications/fairNotices.ts';
+import { createRevocationEvent } from '../../features/auth/sessions.ts';
 import { dispatchUpdates } from '../../realtime/dispatch.ts';
 import type { AddressedEvent } from '../../realtime/events.ts';
-import { createRevocationEvent } from '../accounts.ts';
+
 import { CHOICES_SHEET_NAME } from '../workbook/choiceCells.ts';
 import { matchesLabel } from '../workbook/label.ts';
 import { SHEETS } from '../workbook/sheets.ts';
@@ -48,7 +48,7 @@ function listChangeEvents(changes: Change[]): AddressedEvent[] {
 
 /** Each sheet comes after the sheets that it refers to. */
 async function importSheets(context: ImportContext) {
-  const newFairIds = await importFairs(context);
+  await importFairs(context);
   await importSeminars(context);
   await importCompanies(context);
   await importJobPostings(context);
@@ -56,7 +56,7 @@ async function importSheets(context: ImportContext) {
   const revokedUserIds = await importAccounts(context);
   await importGiftBrands(context);
   await importGiftCodes(context);
-  return { newFairIds, revokedUserIds };
+  return { revokedUserIds };
 }
 
 /** Imports `workbook` in one transaction, which is rolled back on a dry run or on any fault. */
@@ -90,7 +90,6 @@ export async function importWorkbook(
         ...committed.revokedUserIds.map(createRevocationEvent),
       ],
     });
-    for (const fairId of committed.newFairIds) await notifyFairAnnounced(dependencies, fairId);
   }
   return result;
 }

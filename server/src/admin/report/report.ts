@@ -1,7 +1,7 @@
 import type { Cell } from 'write-excel-file/node';
 import type { Database } from '../../db/query.ts';
 import type { Language } from '../../enums.ts';
-import type { FairSummary } from '../fairs.ts';
+import type { ListedFair } from '../fairs.ts';
 import { formatInstant } from '../format.ts';
 import { FAIR_FORMAT_LABELS } from '../workbook/enumLabels.ts';
 import { createHeaderCell, type OutputSheet } from '../workbook/files.ts';
@@ -36,7 +36,7 @@ function listRosterEntries(reservations: ReservationRow[]): ReservationRow[] {
 
 export async function createReport(
   database: Database,
-  fair: FairSummary,
+  fair: ListedFair,
   language: Language,
 ): Promise<OutputSheet[]> {
   const translate = (name: ReportLabelName) => REPORT_LABELS[name][language];

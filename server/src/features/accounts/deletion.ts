@@ -3,6 +3,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import { dispatchUpdates } from '../../realtime/dispatch.ts';
 import type { AddressedEvent } from '../../realtime/events.ts';
 import { getJapanDate } from '../../time/japanTime.ts';
+import { createRevocationEvent } from '../auth/sessions.ts';
+import { IS_LISTED_FOR_COMPANY } from '../chat/participants.ts';
 import { voidPoints } from '../points/settlement.ts';
 
 // $1 is the user's id.
@@ -59,7 +61,7 @@ async function listDeletionEvents(
   const conversations = await queryRows<{ conversationId: string; companyId: string }>(
     transaction,
     `SELECT id AS "conversationId", company_id AS "companyId" FROM conversations
-     WHERE user_id = $1 AND (last_sequence > 0 OR origin = 'interview')`,
+     WHERE user_id = $1 AND ${IS_LISTED_FOR_COMPANY}`,
     [userId],
   );
   const exhibits = await queryRows<{ fairId: string; companyId: string }>(
@@ -75,7 +77,7 @@ async function listDeletionEvents(
   );
 
   return [
-    { audiences: [`user:${userId}`], event: { type: 'session.revoked' } },
+    createRevocationEvent(userId),
     ...conversations.map<AddressedEvent>(({ conversationId, companyId }) => ({
       audiences: [`company:${companyId}`],
       event: { type: 'conversation.changed', conversationId },

@@ -51,8 +51,11 @@ export function registerAuthRoutes(app: HttpApp, dependencies: Dependencies): vo
       request: { body: describeJsonBody(CodeVerificationSchema) },
       responses: describeJsonResponse(SignInSchema),
     }),
-    async (context) =>
-      context.json(await verifySignInCode(dependencies, context.req.valid('json')), 200),
+    async (context) => {
+      const clientAddress = getClientAddress(context.env.incoming, dependencies.config);
+      const attempt = { ...context.req.valid('json'), clientAddress };
+      return context.json(await verifySignInCode(dependencies, attempt), 200);
+    },
   );
 
   app.openapi(

@@ -4,7 +4,7 @@ import { runTransaction } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Language } from '../../enums.ts';
 import { ApiError } from '../../http/errors.ts';
-import { consumeRateLimit } from '../../http/rateLimit.ts';
+import { consumeRateLimit, refundRateLimit } from '../../http/rateLimit.ts';
 import { addSeconds } from '../../time/clock.ts';
 import { getUser, UserSchema } from '../accounts/currentUser.ts';
 import {
@@ -22,6 +22,11 @@ const MAX_FAILED_ATTEMPT_COUNT = 5;
 const EMAIL_RATE_LIMIT = { name: 'sign_in_email', maxCount: 10, windowSeconds: 60 * 60 };
 // Hundreds of attendees share the venue's IP address.
 const ADDRESS_RATE_LIMIT = { name: 'sign_in_address', maxCount: 3000, windowSeconds: 60 * 60 };
+const WRONG_CODE_RATE_LIMIT = {
+  name: 'wrong_code_address',
+  maxCount: 1000,
+  windowSeconds: 60 * 60,
+};
 
 export const SignInSchema = z.object({ token: z.string(), user: UserSchema }).openapi('SignIn');
 export type SignIn = z.infer<typeof SignInSchema>;
@@ -36,8 +41,8 @@ export async function sendSignInCode(
 ): Promise<void> {
   const { pool, clock, config, mailer, logger } = dependencies;
   const { email, language, clientAddress } = request;
-  await consumeRateLimit(dependencies, EMAIL_RATE_LIMIT, email);
   await consumeRateLimit(dependencies, ADDRESS_RATE_LIMIT, clientAddress);
+  await consumeRateLimit(dependencies, EMAIL_RATE_LIMIT, email);
 
   const code = randomInt(1_000_000).toString().padStart(6, '0');
   const expiresAt = addSeconds(clock.now(), CODE_LIFETIME_SECONDS);
@@ -77,11 +82,13 @@ export async function createSignIn(dependencies: Dependencies, userId: string): 
 
 export async function verifySignInCode(
   dependencies: Dependencies,
-  { email, code }: { email: string; code: string },
+  { email, code, clientAddress }: { email: string; code: string; clientAddress: string },
 ): Promise<SignIn> {
+  await consumeRateLimit(dependencies, WRONG_CODE_RATE_LIMIT, clientAddress);
   if (!(await consumeSignInCode(dependencies, email, code))) {
     throw new ApiError('invalid_or_expired_code', 'The sign-in code is invalid or expired');
   }
+  await refundRateLimit(dependencies, WRONG_CODE_RATE_LIMIT, clientAddress);
   const account = await findOrCreateAccount(dependencies.pool, email, dependencies.clock.now());
   if (account.isDeactivated) throw new ApiError('forbidden', 'The account is deactivated');
   return createSignIn(dependencies, account.id);

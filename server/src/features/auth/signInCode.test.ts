@@ -116,3 +116,21 @@ test('refuses a deactivated account', async ({ server }) => {
 
   expect((await verifyCode(server, await requestCode(server))).body.code).toBe('forbidden');
 });
+
+test('refuses even a correct code after 1,000 wrong ones from one IP address', async ({
+  server,
+}) => {
+  const code = await requestCode(server);
+  await verifyCode(server, code, 'other@example.test');
+  await server.pool.query("UPDATE rate_limits SET points = 1000 WHERE key LIKE 'wrong_code%'");
+
+  expect((await verifyCode(server, code)).body.code).toBe('rate_limited');
+});
+
+test("does not count a correct code against the IP address's limit", async ({ server }) => {
+  await verifyCode(server, '123456');
+  await server.pool.query("UPDATE rate_limits SET points = 999 WHERE key LIKE 'wrong_code%'");
+  await verifyCode(server, await requestCode(server));
+
+  expect((await verifyCode(server, await requestCode(server))).status).toBe(200);
+});

@@ -1,7 +1,8 @@
 import { queryOptionalRow, queryRows, type Database } from '../../db/query.ts';
 import type { TimeCursor } from '../../http/pagination.ts';
 import { buildVisibleExhibitCondition } from '../exhibits/visibility.ts';
-import { EXHIBIT_FAIR_JSON } from '../interviews/queries.ts';
+
+import { FAIR_SUMMARY_JSON } from '../fairs/fairSummary.ts';
 import type { Candidate, CandidateNoteInput, CandidateStatus, CompanyExhibit } from './schemas.ts';
 
 // $1 is the company's id. The snapshot of a deleted seeker is null.
@@ -13,7 +14,7 @@ const MATCHES_FILTER = `exhibits.fair_id = $2 AND NOT EXISTS (
   SELECT FROM unnest($3::text[]) AS term WHERE strpos(coalesce(search_key, ''), term) = 0)`;
 
 const SELECT_CANDIDATES = `
-  SELECT interviews.id AS "interviewId", ${EXHIBIT_FAIR_JSON} AS fair, profile_snapshot AS "profileSnapshot",
+  SELECT interviews.id AS "interviewId", ${FAIR_SUMMARY_JSON} AS fair, profile_snapshot AS "profileSnapshot",
     candidate_status AS status, coalesce(recruiter_note, '') AS note,
     conversations.id AS "conversationId", interviews.created_at AS "createdAt"
   FROM interviews
@@ -26,7 +27,7 @@ const SELECT_CANDIDATES = `
 export function selectCompanyExhibits(database: Database, companyId: string, now: Date) {
   return queryRows<CompanyExhibit>(
     database,
-    `SELECT ${EXHIBIT_FAIR_JSON} AS fair, booth_no AS "boothNo",
+    `SELECT ${FAIR_SUMMARY_JSON} AS fair, booth_no AS "boothNo",
        ${buildVisibleExhibitCondition('$2')} AS "isVisible", candidate_count AS "candidateCount",
        (SELECT json_build_object('id', id, 'createdAt', created_at) FROM interviews
         WHERE ${IS_COMPANY_CANDIDATE} ORDER BY created_at DESC, id DESC LIMIT 1)

@@ -6,7 +6,8 @@ import type { ChatRole } from './schemas.ts';
 
 export type Participant = SessionUser & { role: ChatRole };
 
-const IS_LISTED_FOR_COMPANY = `(conversations.origin = 'interview' OR conversations.last_sequence > 0)`;
+/** A SQL condition on `conversations`. */
+export const IS_LISTED_FOR_COMPANY = `(conversations.origin = 'interview' OR conversations.last_sequence > 0)`;
 
 /** A SQL condition on `conversations` and on the seeker's row of `users`, named `seekers`. */
 export const IS_LOCKED = '(conversations.blocked_at IS NOT NULL OR seekers.deleted_at IS NOT NULL)';

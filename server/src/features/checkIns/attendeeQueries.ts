@@ -3,6 +3,7 @@ import type { FairStatus } from '../../enums.ts';
 import { ApiError } from '../../http/errors.ts';
 import { createPage, type Page } from '../../http/pagination.ts';
 import { toSearchKey } from '../../text/normalize.ts';
+import { EXITED_AT } from '../reservations/queries.ts';
 import { ATTENDEE_COLUMNS } from './queries.ts';
 import {
   formatAttendeeCursor,
@@ -16,9 +17,7 @@ const PAGE_SIZE = 50;
 // Japanese keyboards type the hyphen of a reservation number as ー or as one of several dashes.
 const DASHES = /[-\u2010-\u2015\u2212ー]/g;
 
-const LISTED_ATTENDEE_COLUMNS = `${ATTENDEE_COLUMNS},
-  (SELECT max(confirmed_at) FROM exit_requests
-   WHERE fair_id = reservations.fair_id AND user_id = reservations.user_id) AS "exitedAt"`;
+const LISTED_ATTENDEE_COLUMNS = `${ATTENDEE_COLUMNS}, ${EXITED_AT} AS "exitedAt"`;
 
 const FILTER_CONDITIONS = {
   all: 'true',

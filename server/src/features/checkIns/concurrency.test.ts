@@ -2,21 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createApiClient } from '../../../test/apiClient.ts';
 import { createReception } from '../../../test/fixtures/reception.ts';
+import { waitForBlockedStatements } from '../../../test/locks.ts';
 import { startServerProcess } from '../../../test/serverProcess.ts';
 import { test } from '../../../test/test.ts';
 import type { TestServer } from '../../../test/testServer.ts';
-import { queryRow, runTransaction } from '../../db/query.ts';
+import { runTransaction } from '../../db/query.ts';
 import { changeFairStatus } from '../fairs/lifecycle.ts';
-import { lockReservation } from './queries.ts';
-
-async function countLockWaiters({ pool }: TestServer): Promise<number> {
-  const { waiterCount } = await queryRow<{ waiterCount: number }>(
-    pool,
-    `SELECT count(*)::int AS "waiterCount" FROM pg_stat_activity
-     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return waiterCount;
-}
 
 /** Starts `requests` in order, each once the one before waits behind the reservation's row lock. */
 async function queueOnReservationLock(
@@ -26,10 +17,10 @@ async function queueOnReservationLock(
 ) {
   const responses: Promise<unknown>[] = [];
   await runTransaction(server.pool, async (transaction) => {
-    await lockReservation(transaction, reservationId);
+    await transaction.query('SELECT FROM reservations WHERE id = $1 FOR UPDATE', [reservationId]);
     for (const sendRequest of requests) {
       responses.push(sendRequest());
-      await expect.poll(() => countLockWaiters(server), { timeout: 8000 }).toBe(responses.length);
+      await waitForBlockedStatements(server, responses.length);
     }
   });
   return Promise.all(responses);

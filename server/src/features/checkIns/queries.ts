@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import { queryOptionalRow, queryRows, type Database, type Transaction } from '../../db/query.ts';
-import type { FairFormat, FairStatus } from '../../enums.ts';
+
+import { FAIR_SUMMARY_JSON, type FairSummary } from '../fairs/fairSummary.ts';
 import { CHECK_IN_POINTS } from '../points/ledger.ts';
 import type { Attendee, CheckInAction } from './schemas.ts';
 
@@ -10,7 +11,7 @@ export const ATTENDEE_COLUMNS = `reservations.id AS "reservationId", number, nam
 export interface ScannedReservation {
   attendee: Attendee;
   userId: string;
-  fair: { id: string; format: FairFormat; date: string; venueName: string; status: FairStatus };
+  fair: FairSummary;
   hasScanSucceeded: boolean;
 }
 
@@ -36,8 +37,7 @@ export async function findScannedReservation(
   const row = await queryOptionalRow<Attendee & Omit<ScannedReservation, 'attendee'>>(
     database,
     `SELECT ${ATTENDEE_COLUMNS}, user_id AS "userId",
-       json_build_object('id', fairs.id, 'format', format, 'date', date, 'venueName', venue_name,
-         'status', fairs.status) AS fair,
+       ${FAIR_SUMMARY_JSON} AS fair,
        EXISTS (SELECT FROM check_in_actions WHERE reservation_id = $1 AND scan_id = $2)
          AS "hasScanSucceeded"
      FROM reservations JOIN profiles USING (user_id) JOIN fairs ON fairs.id = fair_id
@@ -82,15 +82,6 @@ export async function commitCheckIn(
     [reservationId, action, scanId, staffId, now, CHECK_IN_POINTS],
   );
   return awardedRows.length > 0;
-}
-
-export async function lockReservation(
-  transaction: Transaction,
-  reservationId: string,
-): Promise<void> {
-  await queryRows(transaction, 'SELECT FROM reservations WHERE id = $1 FOR UPDATE', [
-    reservationId,
-  ]);
 }
 
 export async function markCheckInUndone(

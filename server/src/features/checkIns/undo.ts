@@ -2,9 +2,11 @@ import { runTransaction } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { addSeconds } from '../../time/clock.ts';
+import { hasFairEnded } from '../fairs/activity.ts';
 import { appendPointEntry, CHECK_IN_POINTS } from '../points/ledger.ts';
+import { lockReservation } from '../reservations/queries.ts';
 import { getAttendance, type Attendance } from './attendeeQueries.ts';
-import { lockReservation, markCheckInUndone } from './queries.ts';
+import { markCheckInUndone } from './queries.ts';
 import { dispatchCheckInUpdates } from './updates.ts';
 
 const UNDO_WINDOW_SECONDS = 15 * 60;
@@ -16,7 +18,7 @@ export function getUndoDeadline(
 ): Date | null {
   if (attendee.status !== 'checked_in' || !attendee.checkedInAt) return null;
   if (hasInterview || attendee.exitedAt) return null;
-  if (fairStatus !== 'scheduled' && fairStatus !== 'open') return null;
+  if (hasFairEnded(fairStatus)) return null;
   const deadline = addSeconds(attendee.checkedInAt, UNDO_WINDOW_SECONDS);
   return now <= deadline ? deadline : null;
 }
@@ -32,9 +34,10 @@ export async function undoCheckIn(
   { fairId, reservationId, staffId }: UndoRequest,
 ): Promise<void> {
   const now = dependencies.clock.now();
-  const seekerId = await runTransaction(dependencies.pool, async (transaction) => {
-    // The read is a separate statement so that it sees an interview that commits during the wait.
-    await lockReservation(transaction, reservationId);
+  const { userId } = await getAttendance(dependencies.pool, fairId, reservationId);
+  await runTransaction(dependencies.pool, async (transaction) => {
+    await lockReservation(transaction, { userId, fairId });
+    // This second read sees an interview or an exit that committed during the wait for the lock.
     const attendance = await getAttendance(transaction, fairId, reservationId);
     if (attendance.attendee.status !== 'checked_in') {
       throw new ApiError('not_checked_in', `Reservation ${reservationId} is not checked in`);
@@ -48,14 +51,13 @@ export async function undoCheckIn(
 
     await markCheckInUndone(transaction, reservationId, staffId, now);
     await appendPointEntry(transaction, {
-      userId: attendance.userId,
+      userId,
       fairId,
       reason: 'reversal',
       amount: -CHECK_IN_POINTS,
       refId: reservationId,
       createdAt: now,
     });
-    return attendance.userId;
   });
-  await dispatchCheckInUpdates(dependencies, seekerId, fairId);
+  await dispatchCheckInUpdates(dependencies, userId, fairId);
 }

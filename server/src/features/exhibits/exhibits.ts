@@ -1,8 +1,13 @@
 import { queryOptionalRow, queryRows } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
+import { getFairSummary } from '../fairs/fairSummary.ts';
 import type { CompanyDetail, Exhibit } from './schemas.ts';
-import { buildReadableCompanyCondition, buildVisibleExhibitCondition } from './visibility.ts';
+import {
+  buildReadableCompanyCondition,
+  buildVisibleExhibitCondition,
+  VISIBLE_SINCE,
+} from './visibility.ts';
 
 // $1 is the array of the region's prefectures.
 const COMPANY_DETAIL_COLUMNS = `
@@ -24,13 +29,12 @@ export async function listExhibits(
   userId: string,
   fairId: string,
 ): Promise<Exhibit[]> {
-  const fair = await queryOptionalRow(pool, 'SELECT id FROM fairs WHERE id = $1', [fairId]);
-  if (!fair) throw new ApiError('not_found', `Fair ${fairId} does not exist`);
+  await getFairSummary(pool, fairId);
 
   return queryRows<Exhibit>(
     pool,
     `SELECT exhibits.id, booth_no AS "boothNo",
-       to_json(greatest(published_at, exhibitor_publish_from::timestamp AT TIME ZONE 'Asia/Tokyo'))
+       to_json(${VISIBLE_SINCE})
          AS "publishedAt",
        exhibits.id IN (SELECT exhibit_id FROM interviews WHERE user_id = $2) AS "isMet",
        ${COMPANY_DETAIL_COLUMNS}

@@ -28,12 +28,11 @@ export function saveCompany(
 ): Promise<void> {
   const now = clock.now();
   return runTransaction(pool, async (transaction) => {
-    // The lock on the user serializes the limit check, and this write against account deletion.
+    // The lock on the user serializes the limit check.
     const company = await queryOptionalRow<{ id: string }>(
       transaction,
       `SELECT companies.id FROM users, companies
-       WHERE users.id = $1 AND users.deleted_at IS NULL
-         AND companies.id = $2 AND ${buildReadableCompanyCondition('$1', '$3')}
+       WHERE users.id = $1 AND companies.id = $2 AND ${buildReadableCompanyCondition('$1', '$3')}
        FOR NO KEY UPDATE OF users`,
       [userId, companyId, now],
     );

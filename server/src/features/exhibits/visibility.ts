@@ -28,3 +28,7 @@ export function buildReadableCompanyCondition(
     )
   )`;
 }
+
+/** A SQL expression on `exhibits` and `fairs`: the instant at which an exhibit became visible. */
+export const VISIBLE_SINCE = `greatest(
+  exhibits.published_at, fairs.exhibitor_publish_from::timestamp AT TIME ZONE 'Asia/Tokyo')`;

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies.ts';
-import { isFairReservable } from './activity.ts';
+import { hasFairEnded, isFairReservable } from './activity.ts';
 import { selectAttendedPastFairs, selectUpcomingFairs, type FairRow } from './queries.ts';
 import type { Fair } from './schemas.ts';
 
@@ -10,7 +10,7 @@ function getCheckInTime({ reservation }: FairRow): number {
 /** `fairs` are today's or later, nearest first, so a check-in among them happened today. */
 function findCurrentFair(fairs: FairRow[]): FairRow | undefined {
   const checkedInFairs = fairs.filter((fair) => getCheckInTime(fair) > 0);
-  const remainingFairs = fairs.filter(({ status }) => status === 'scheduled' || status === 'open');
+  const remainingFairs = fairs.filter(({ status }) => !hasFairEnded(status));
   return (
     checkedInFairs.sort((first, second) => getCheckInTime(second) - getCheckInTime(first))[0] ??
     remainingFairs.find((fair) => fair.reservation?.status === 'reserved') ??

@@ -11,14 +11,11 @@ import type { FairStatus } from '../../enums.ts';
 import { ApiError } from '../../http/errors.ts';
 import { dispatchUpdates } from '../../realtime/dispatch.ts';
 import { getJapanDate } from '../../time/japanTime.ts';
-import { notifyFairCancelled } from '../notifications/fairNotices.ts';
+import { enqueueCancellationNotices } from '../notifications/fairNotices.ts';
 import { expirePoints } from '../points/settlement.ts';
+import { hasFairEnded } from './activity.ts';
 
 type TargetStatus = Exclude<FairStatus, 'scheduled'>;
-
-function isFinalStatus(status: FairStatus): boolean {
-  return status === 'closed' || status === 'cancelled';
-}
 
 /** Returns the number of reservations that cancelling the fair would cancel. */
 export async function countActiveReservations(database: Database, fairId: string): Promise<number> {
@@ -30,18 +27,18 @@ export async function countActiveReservations(database: Database, fairId: string
   return count;
 }
 
-/** Returns the ids of the users whose reservations were cancelled. */
-async function cancelReservations(transaction: Transaction, fairId: string): Promise<string[]> {
+async function cancelReservations(transaction: Transaction, fairId: string): Promise<void> {
   const rows = await queryRows<{ userId: string }>(
     transaction,
     `UPDATE reservations SET status = 'cancelled' WHERE fair_id = $1 AND status <> 'cancelled'
      RETURNING user_id AS "userId"`,
     [fairId],
   );
-  return rows.map(({ userId }) => userId);
+  const userIds = rows.map(({ userId }) => userId);
+  await enqueueCancellationNotices(transaction, { fairId, userIds });
 }
 
-/** Returns the affected users, or undefined if the fair already has `status`. */
+/** Returns the users whose points expired, or undefined if the fair already has `status`. */
 async function applyStatus(
   transaction: Transaction,
   fairId: string,
@@ -57,7 +54,7 @@ async function applyStatus(
   );
   if (!fair) throw new ApiError('not_found', `No fair has id ${fairId}`);
   if (fair.status === status) return undefined;
-  if (isFinalStatus(fair.status)) {
+  if (hasFairEnded(fair.status)) {
     throw new ApiError(
       'conflict',
       `Fair status ${fair.status} is final and cannot become ${status}`,
@@ -65,10 +62,8 @@ async function applyStatus(
   }
 
   await queryRows(transaction, 'UPDATE fairs SET status = $2 WHERE id = $1', [fairId, status]);
-  return {
-    cancelledUserIds: status === 'cancelled' ? await cancelReservations(transaction, fairId) : [],
-    expiredUserIds: isFinalStatus(status) ? await expirePoints(transaction, fairId, now) : [],
-  };
+  if (status === 'cancelled') await cancelReservations(transaction, fairId);
+  return hasFairEnded(status) ? expirePoints(transaction, fairId, now) : [];
 }
 
 /** Moves a fair to `status` and tells the users. Repeating the current status does nothing. */
@@ -77,25 +72,22 @@ export async function changeFairStatus(
   fairId: string,
   status: TargetStatus,
 ): Promise<void> {
-  const change = await runTransaction(dependencies.pool, (transaction) =>
+  const expiredUserIds = await runTransaction(dependencies.pool, (transaction) =>
     applyStatus(transaction, fairId, status, dependencies.clock.now()),
   );
-  if (!change) return;
+  if (!expiredUserIds) return;
 
   // Expired points get no push, because a fair usually closes at midnight.
   await dispatchUpdates(dependencies, {
     events: [
       { audiences: ['everyone'], event: { type: 'fairs.changed' } },
       { audiences: ['staff'], event: { type: 'checkIn.changed', fairId } },
-      ...change.expiredUserIds.map((userId) => ({
+      ...expiredUserIds.map((userId) => ({
         audiences: [`user:${userId}` as const],
         event: { type: 'points.changed' as const, fairId },
       })),
     ],
   });
-  if (status === 'cancelled') {
-    await notifyFairCancelled(dependencies, fairId, change.cancelledUserIds);
-  }
 }
 
 /** Closes every fair that is still scheduled or open although its date has ended in Japan. */

@@ -1,14 +1,14 @@
 import { queryRow, queryRows, type Database } from '../../db/query.ts';
 import { getJapanDate } from '../../time/japanTime.ts';
 import { buildVisibleExhibitCondition } from '../exhibits/visibility.ts';
+import { EXITED_AT } from '../reservations/queries.ts';
 import type { Fair, Reservation } from './schemas.ts';
 
 export type FairRow = Omit<Fair, 'isReservable' | 'isCurrent'>;
 
 const RESERVATION_JSON = `json_build_object(
   'id', id, 'number', number, 'note', note, 'status', status, 'checkedInAt', checked_in_at,
-  'exitedAt', (SELECT max(confirmed_at) FROM exit_requests
-               WHERE fair_id = reservations.fair_id AND user_id = reservations.user_id))`;
+  'exitedAt', ${EXITED_AT})`;
 
 // $1 is the user's id and $2 the current instant.
 const SELECT_FAIRS = `

@@ -5,14 +5,9 @@ import {
   type Database,
   type Transaction,
 } from '../../db/query.ts';
+import { EXITED_AT, type ReservationKey } from '../reservations/queries.ts';
 import type { ManualExitPreview } from './schemas.ts';
-import { FAIR_OBJECT } from './sqlFragments.ts';
-
-/** The seeker and the fair of one reservation, and so of one balance. */
-export interface ReservationKey {
-  userId: string;
-  fairId: string;
-}
+import { GIFT_FAIR_JSON } from './sqlFragments.ts';
 
 export interface ExitRequestRow extends ReservationKey {
   id: string;
@@ -23,18 +18,6 @@ export interface ExitRequestRow extends ReservationKey {
 
 const EXIT_REQUEST_COLUMNS = `id, user_id AS "userId", fair_id AS "fairId", brands,
   confirmed_at AS "confirmedAt", idempotency_key AS "idempotencyKey"`;
-
-/** Every write to a seeker's exit requests, redemptions or points takes this lock first. */
-export async function lockReservation(
-  transaction: Transaction,
-  { userId, fairId }: ReservationKey,
-): Promise<void> {
-  await queryRows(
-    transaction,
-    'SELECT FROM reservations WHERE user_id = $1 AND fair_id = $2 FOR UPDATE',
-    [userId, fairId],
-  );
-}
 
 export function findExitRequest(database: Database, exitRequestId: string) {
   return queryOptionalRow<ExitRequestRow>(
@@ -99,9 +82,8 @@ export function findAttendee(database: Database, reservationId: string) {
   return queryOptionalRow<AttendeeRow>(
     database,
     `SELECT user_id AS "userId", fair_id AS "fairId", name, name_kana AS "nameKana",
-       number AS "reservationNumber", ${FAIR_OBJECT} AS fair,
-       (SELECT to_json(max(confirmed_at)) FROM exit_requests
-        WHERE user_id = reservations.user_id AND fair_id = fairs.id) AS "exitedAt"
+       number AS "reservationNumber", ${GIFT_FAIR_JSON} AS fair,
+       to_json(${EXITED_AT}) AS "exitedAt"
      FROM reservations JOIN fairs ON fairs.id = fair_id JOIN profiles USING (user_id)
      WHERE reservations.id = $1`,
     [reservationId],

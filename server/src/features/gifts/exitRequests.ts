@@ -1,16 +1,15 @@
-import { queryOptionalRow, runTransaction, type Database } from '../../db/query.ts';
+import { runTransaction, type Database } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { FairStatus } from '../../enums.ts';
 import { ApiError } from '../../http/errors.ts';
 import { issueQrToken, type QrToken } from '../../tokens/qrToken.ts';
 import { isFairActive } from '../fairs/activity.ts';
+import { getFairSummary } from '../fairs/fairSummary.ts';
+import { lockReservation, type ReservationKey } from '../reservations/queries.ts';
 import {
   findExitRequest,
   findLatestExitRequest,
-  lockReservation,
   saveExitRequest,
   type ExitRequestRow,
-  type ReservationKey,
 } from './exitQueries.ts';
 import type { ExitRequest, ExitState, GiftOptions } from './schemas.ts';
 import { findRedemptionOfExit } from './seekerQueries.ts';
@@ -36,12 +35,7 @@ export function getExitState(
   return runTransaction(pool, async (transaction) => {
     // One snapshot: a confirmation between two statements would pair a request with the wrong balance.
     await transaction.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
-    const fair = await queryOptionalRow<{ date: string; status: FairStatus }>(
-      transaction,
-      'SELECT date, status FROM fairs WHERE id = $1',
-      [key.fairId],
-    );
-    if (!fair) throw new ApiError('not_found', `Fair ${key.fairId} does not exist`);
+    const fair = await getFairSummary(transaction, key.fairId);
 
     const options = await getGiftOptions(transaction, key);
     const request = await findLatestExitRequest(transaction, key);

@@ -1,7 +1,8 @@
 import { runTransaction, type Transaction } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { verifyQrToken } from '../../tokens/qrToken.ts';
-import { findExitRequest, lockReservation, type ExitRequestRow } from './exitQueries.ts';
+import { lockReservation } from '../reservations/queries.ts';
+import { findExitRequest, type ExitRequestRow } from './exitQueries.ts';
 import { completeExit, recordExit, type Confirmation, type RecordedExit } from './exitRecording.ts';
 import type { ExitResult } from './schemas.ts';
 import { findSelectionRefusal, getGiftOptions } from './selection.ts';

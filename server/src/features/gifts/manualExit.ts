@@ -1,12 +1,8 @@
 import { runTransaction, type Database } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
-import {
-  findAttendee,
-  findExitByIdempotencyKey,
-  lockReservation,
-  saveExitRequest,
-} from './exitQueries.ts';
+import { lockReservation } from '../reservations/queries.ts';
+import { findAttendee, findExitByIdempotencyKey, saveExitRequest } from './exitQueries.ts';
 import { completeExit, recordExit, type Confirmation, type RecordedExit } from './exitRecording.ts';
 import type { ExitResult, ManualExitPreview } from './schemas.ts';
 import { findSelectionRefusal, getGiftOptions } from './selection.ts';

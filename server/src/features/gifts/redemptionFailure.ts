@@ -2,7 +2,7 @@ import { queryOptionalRow, queryRow, runTransaction, type Transaction } from '..
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { appendPointEntry, POINTS_PER_GIFT } from '../points/ledger.ts';
-import { lockReservation } from './exitQueries.ts';
+import { lockReservation } from '../reservations/queries.ts';
 import { getRedemption, type RedemptionRow } from './redemptionQueries.ts';
 import { dispatchExitUpdates } from './updates.ts';
 

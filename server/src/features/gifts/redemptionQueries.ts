@@ -1,6 +1,6 @@
 import { queryOptionalRow, queryRows, type Database } from '../../db/query.ts';
 import { ApiError } from '../../http/errors.ts';
-import type { ReservationKey } from './exitQueries.ts';
+import type { ReservationKey } from '../reservations/queries.ts';
 import type { GiftRedemption, PendingReason } from './schemas.ts';
 
 export interface RedemptionRow extends ReservationKey {

@@ -1,11 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { FairFormatSchema } from '../../enums.ts';
 import { ScannedTextSchema, TokenPurposeSchema } from '../../tokens/qrToken.ts';
+import { FairSchema } from '../fairs/schemas.ts';
 
 const MAX_UNIT_COUNT = 500;
 
 const InstantSchema = z.iso.datetime({ offset: true });
-const GiftFairSchema = z.object({ id: z.uuid(), format: FairFormatSchema, date: z.iso.date() });
+const GiftFairSchema = FairSchema.pick({ id: true, format: true, date: true });
 
 const GiftBrandSchema = z.object({ id: z.uuid(), name: z.string() }).openapi('GiftBrand');
 export type GiftBrand = z.infer<typeof GiftBrandSchema>;

@@ -1,9 +1,9 @@
 import { queryOptionalRow, queryRows, type Database } from '../../db/query.ts';
 import type { GiftRedemption } from './schemas.ts';
-import { buildBrandArray, FAIR_OBJECT } from './sqlFragments.ts';
+import { buildBrandArray, GIFT_FAIR_JSON } from './sqlFragments.ts';
 
 const SELECT_REDEMPTIONS = `
-  SELECT gift_redemptions.id, ${FAIR_OBJECT} AS fair, units,
+  SELECT gift_redemptions.id, ${GIFT_FAIR_JSON} AS fair, units,
     ${buildBrandArray('gift_redemptions.brands')} AS brands, codes, gift_redemptions.status,
     created_at AS "createdAt", issued_at AS "issuedAt"
   FROM gift_redemptions JOIN fairs ON fairs.id = fair_id`;

@@ -1,6 +1,6 @@
 import { queryRow, queryRows, type Database } from '../../db/query.ts';
 import { countGiftUnits, getBalance } from '../points/ledger.ts';
-import type { ReservationKey } from './exitQueries.ts';
+import type { ReservationKey } from '../reservations/queries.ts';
 import type { GiftBrand, GiftOptions } from './schemas.ts';
 
 function listActiveBrands(database: Database): Promise<GiftBrand[]> {

@@ -1,6 +1,7 @@
+import { buildFairJson } from '../fairs/fairSummary.ts';
+
 /** The `GiftFairSchema` object of the joined `fairs` row. */
-export const FAIR_OBJECT = `json_build_object(
-  'id', fairs.id, 'format', fairs.format, 'date', fairs.date)`;
+export const GIFT_FAIR_JSON = buildFairJson(['id', 'format', 'date']);
 
 /** Returns a subquery that maps the brand ids in `column` to `GiftBrand` objects, in order. */
 export function buildBrandArray(column: string): string {

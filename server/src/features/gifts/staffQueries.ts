@@ -1,14 +1,14 @@
 import { queryRow, queryRows, type Database } from '../../db/query.ts';
 import { createPage, formatTimeCursor, type Page, type TimeCursor } from '../../http/pagination.ts';
 import type { GiftTotals, StaffExit } from './schemas.ts';
-import { buildBrandArray, FAIR_OBJECT } from './sqlFragments.ts';
+import { buildBrandArray, GIFT_FAIR_JSON } from './sqlFragments.ts';
 
 const PAGE_SIZE = 50;
 
 // Staff never see codes, so no statement in this file selects gift_redemptions.codes.
 const SELECT_STAFF_EXITS = `
   SELECT exit_requests.id, profiles.name, profiles.name_kana AS "nameKana",
-    reservations.number AS "reservationNumber", ${FAIR_OBJECT} AS fair,
+    reservations.number AS "reservationNumber", ${GIFT_FAIR_JSON} AS fair,
     cardinality(exit_requests.brands) AS units,
     ${buildBrandArray('exit_requests.brands')} AS brands,
     exit_requests.confirmed_at AS "confirmedAt",

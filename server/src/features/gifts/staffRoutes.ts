@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { allowRoles } from '../../http/access.ts';
 import { describeJsonBody, describeJsonResponse, FairParamsSchema } from '../../http/contract.ts';
 import type { HttpApp } from '../../http/httpApp.ts';
-import { createPageSchema, TimeCursorSchema } from '../../http/pagination.ts';
+import { createPageSchema, TimeCursorQuerySchema } from '../../http/pagination.ts';
 import { confirmExit, previewExit } from './exitScan.ts';
 import { fulfillRedemption } from './fulfillment.ts';
 import { confirmManualExit, previewManualExit } from './manualExit.ts';
@@ -95,7 +95,7 @@ export function registerStaffGiftRoutes(app: HttpApp, dependencies: Dependencies
       path: '/redemptions/pending',
       summary: 'List the exits of all fairs whose redemption is pending, oldest first',
       ...staffAccess,
-      request: { query: z.object({ cursor: TimeCursorSchema.optional() }) },
+      request: { query: TimeCursorQuerySchema },
       responses: describeJsonResponse(
         createPageSchema(StaffExitSchema).extend({ totalCount: z.int() }),
       ),

@@ -1,6 +1,6 @@
 import { queryRows, type Database } from '../../db/query.ts';
 
-export interface GiftStock {
+interface GiftStock {
   brandId: string;
   importKey: string | null;
   name: string;

@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { dispatchUpdates } from '../../realtime/dispatch.ts';
-import type { ReservationKey } from './exitQueries.ts';
+import type { ReservationKey } from '../reservations/queries.ts';
 
 export function dispatchExitUpdates(
   dependencies: Dependencies,

@@ -1,30 +1,18 @@
 import { expect } from 'vitest';
 import { createBooth, createCheckedInSeeker } from '../../../test/fixtures/interviews.ts';
+import { sendDuringUpdate } from '../../../test/locks.ts';
 import { test } from '../../../test/test.ts';
 import type { TestServer } from '../../../test/testServer.ts';
-import { runTransaction } from '../../db/query.ts';
 import { getBalance } from '../points/ledger.ts';
-
-async function countBlockedStatements(server: TestServer) {
-  const { rowCount } = await server.pool.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rowCount;
-}
 
 /** Confirms a scan while a transaction holds the reservation's lock and then commits `sql`. */
 async function confirmDuringStatement(server: TestServer, sql: string) {
   const { fair, token } = await createBooth(server);
   const seeker = await createCheckedInSeeker(server, fair);
 
-  const { pendingResponse } = await runTransaction(server.pool, async (transaction) => {
-    await transaction.query('SELECT FROM reservations FOR UPDATE');
-    const pendingResponse = seeker.api.post('/interviews', { token });
-    await expect.poll(() => countBlockedStatements(server), { timeout: 8000 }).toBe(1);
-    await transaction.query(sql);
-    return { pendingResponse };
-  });
-  return (await pendingResponse).body;
+  const lockingSql = `SELECT FROM reservations FOR UPDATE; ${sql}`;
+  const confirmScan = () => seeker.api.post('/interviews', { token });
+  return (await sendDuringUpdate(server, lockingSql, confirmScan)).body;
 }
 
 test('creates one interview from 20 simultaneous confirmations', async ({ server }) => {

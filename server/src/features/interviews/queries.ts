@@ -1,22 +1,14 @@
-import {
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-  type Database,
-  type Transaction,
-} from '../../db/query.ts';
+import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.ts';
 import type { FairStatus, ReservationStatus } from '../../enums.ts';
 import type { TimeCursor } from '../../http/pagination.ts';
 import { toSearchKey } from '../../text/normalize.ts';
 import { buildVisibleExhibitCondition } from '../exhibits/visibility.ts';
+import { FAIR_SUMMARY_JSON } from '../fairs/fairSummary.ts';
 import type { Profile } from '../profiles/schemas.ts';
 import type { Booth, Interview } from './schemas.ts';
 
-export const EXHIBIT_FAIR_JSON = `json_build_object('id', fairs.id, 'format', fairs.format,
-  'date', fairs.date, 'status', fairs.status, 'venueName', fairs.venue_name)`;
-
 const BOOTH_COLUMN = `json_build_object('companyId', companies.id, 'companyName', companies.name,
-  'boothNo', exhibits.booth_no, 'fair', ${EXHIBIT_FAIR_JSON}) AS booth`;
+  'boothNo', exhibits.booth_no, 'fair', ${FAIR_SUMMARY_JSON}) AS booth`;
 
 const BOOTH_TABLES = `exhibits
   JOIN fairs ON fairs.id = exhibits.fair_id
@@ -37,17 +29,11 @@ export function findVisibleExhibit(
   );
 }
 
-/** Locks the user's reservation for the fair of `exhibitId`, if there is one. */
-export async function lockReservation(
-  transaction: Transaction,
-  userId: string,
-  exhibitId: string,
-): Promise<void> {
-  await queryRows(
-    transaction,
-    `SELECT FROM reservations
-     WHERE user_id = $1 AND fair_id = (SELECT fair_id FROM exhibits WHERE id = $2) FOR UPDATE`,
-    [userId, exhibitId],
+export function findExhibit(database: Database, exhibitId: string) {
+  return queryOptionalRow<{ fairId: string }>(
+    database,
+    'SELECT fair_id AS "fairId" FROM exhibits WHERE id = $1',
+    [exhibitId],
   );
 }
 

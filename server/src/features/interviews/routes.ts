@@ -1,9 +1,9 @@
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute } from '@hono/zod-openapi';
 import type { Dependencies } from '../../dependencies.ts';
 import { allowRoles } from '../../http/access.ts';
 import { describeJsonBody, describeJsonResponse, FairParamsSchema } from '../../http/contract.ts';
 import type { HttpApp } from '../../http/httpApp.ts';
-import { createPageSchema, TimeCursorSchema } from '../../http/pagination.ts';
+import { createPageSchema, TimeCursorQuerySchema } from '../../http/pagination.ts';
 import { QrTokenSchema } from '../../tokens/qrToken.ts';
 import {
   BoothScanSchema,
@@ -66,7 +66,7 @@ export function registerInterviewRoutes(app: HttpApp, dependencies: Dependencies
       path: '/me/interviews',
       summary: "List the seeker's interviews with the snapshots that were sent, newest first",
       ...allowRoles(dependencies, ['seeker']),
-      request: { query: z.object({ cursor: TimeCursorSchema.optional() }) },
+      request: { query: TimeCursorQuerySchema },
       responses: describeJsonResponse(createPageSchema(InterviewSchema)),
     }),
     async (context) => {

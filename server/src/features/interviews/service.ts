@@ -7,12 +7,8 @@ import { issueQrToken, verifyQrToken, type QrToken } from '../../tokens/qrToken.
 import { unlockConversation } from '../chat/conversations.ts';
 import { isFairActive } from '../fairs/activity.ts';
 import { appendPointEntry, getBalance, INTERVIEW_POINTS } from '../points/ledger.ts';
-import {
-  findVisibleExhibit,
-  insertInterview,
-  lockReservation,
-  selectInterviews,
-} from './queries.ts';
+import { lockReservation } from '../reservations/queries.ts';
+import { findExhibit, findVisibleExhibit, insertInterview, selectInterviews } from './queries.ts';
 import { checkScan, type Scan } from './scanChecks.ts';
 import type { Booth, Interview, InterviewPreview, InterviewResult } from './schemas.ts';
 
@@ -46,9 +42,10 @@ export async function previewInterview(
 
 async function recordInterview(transaction: Transaction, scan: Scan): Promise<InterviewResult> {
   const { userId, token, now } = scan;
+  const exhibit = await findExhibit(transaction, token.id);
   // The checks run in a later statement than the lock, so they see what the lock's previous holder
   // committed: a duplicate request, an undone check-in, a closed fair or a deleted account.
-  await lockReservation(transaction, userId, token.id);
+  if (exhibit) await lockReservation(transaction, { userId, fairId: exhibit.fairId });
   const preview = await checkScan(transaction, scan);
   if (preview.result !== 'ok') return preview;
 

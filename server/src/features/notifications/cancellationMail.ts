@@ -1,5 +1,5 @@
-import { queryRow } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getFairSummary } from '../fairs/fairSummary.ts';
 import { findRecipient } from './sendPush.ts';
 
 export interface CancellationMailRequest {
@@ -15,11 +15,7 @@ export async function sendCancellationMail(
   const recipient = await findRecipient(pool, userId);
   if (!recipient) return;
 
-  const { date, venueName } = await queryRow<{ date: string; venueName: string }>(
-    pool,
-    'SELECT date, venue_name AS "venueName" FROM fairs WHERE id = $1',
-    [fairId],
-  );
+  const { date, venueName } = await getFairSummary(pool, fairId);
   const dateText = new Intl.DateTimeFormat(recipient.language, {
     dateStyle: 'full',
     timeZone: 'UTC',

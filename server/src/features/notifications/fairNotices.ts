@@ -1,4 +1,5 @@
-import { queryRows } from '../../db/query.ts';
+import { randomUUID } from 'node:crypto';
+import { queryRows, type Database } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deliverNotifications, type Recipient } from './inbox.ts';
 
@@ -8,28 +9,41 @@ export interface Cancellation {
   userIds: string[];
 }
 
-async function enqueueJobs({ pool }: Dependencies, task: string, payloads: object[]) {
+export interface DateChange {
+  fairId: string;
+  /** Distinguishes a retried job from a later change of the same fair. */
+  changeId: string;
+}
+
+/** Inside the transaction of a change, the jobs commit with it, so that no notice is lost. */
+async function enqueueJobs(
+  database: Database,
+  task: keyof GraphileWorker.Tasks,
+  payloads: object[],
+) {
   await queryRows(
-    pool,
+    database,
     'SELECT count(graphile_worker.add_job($1, payload)) FROM json_array_elements($2) AS payload',
     [task, JSON.stringify(payloads)],
   );
 }
 
-/** Enqueues the announcement of a new fair. Call it after the commit. */
-export function notifyFairAnnounced(dependencies: Dependencies, fairId: string): Promise<void> {
-  return enqueueJobs(dependencies, 'announce_fair', [{ fairId }]);
+export function enqueueFairAnnouncement(database: Database, fairId: string): Promise<void> {
+  return enqueueJobs(database, 'announce_fair', [{ fairId }]);
 }
 
-/** Enqueues the notifications and the mail of a cancellation. Call it after the commit. */
-export async function notifyFairCancelled(
-  dependencies: Dependencies,
-  fairId: string,
-  userIds: string[],
+export function enqueueDateChangeNotices(database: Database, fairId: string): Promise<void> {
+  return enqueueJobs(database, 'announce_date_change', [{ fairId, changeId: randomUUID() }]);
+}
+
+/** Enqueues the notifications and the mail of a cancellation. */
+export async function enqueueCancellationNotices(
+  database: Database,
+  { fairId, userIds }: Cancellation,
 ): Promise<void> {
-  await enqueueJobs(dependencies, 'announce_cancellation', [{ fairId, userIds }]);
+  await enqueueJobs(database, 'announce_cancellation', [{ fairId, userIds }]);
   const mailRequests = userIds.map((userId) => ({ fairId, userId }));
-  await enqueueJobs(dependencies, 'send_cancellation_mail', mailRequests);
+  await enqueueJobs(database, 'send_cancellation_mail', mailRequests);
 }
 
 export async function announceFair(dependencies: Dependencies, fairId: string): Promise<void> {
@@ -38,6 +52,20 @@ export async function announceFair(dependencies: Dependencies, fairId: string): 
     `SELECT users.id AS "userId", fairs.id AS "fairId", fairs.id AS "deduplicationKey"
      FROM users, fairs WHERE fairs.id = $1 AND fairs.status = 'scheduled'`,
     [fairId],
+  );
+  await deliverNotifications(dependencies, 'fair_announced', recipients);
+}
+
+/** Announces the fair again, with its new date, to the seekers who have reserved it. */
+export async function announceDateChange(
+  dependencies: Dependencies,
+  { fairId, changeId }: DateChange,
+): Promise<void> {
+  const recipients = await queryRows<Recipient>(
+    dependencies.pool,
+    `SELECT user_id AS "userId", fair_id AS "fairId", $2::text AS "deduplicationKey"
+     FROM reservations WHERE fair_id = $1 AND status <> 'cancelled'`,
+    [fairId, changeId],
   );
   await deliverNotifications(dependencies, 'fair_announced', recipients);
 }

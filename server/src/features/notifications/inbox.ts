@@ -2,6 +2,7 @@ import { queryRow, queryRows, type Database } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createPage, formatTimeCursor, type TimeCursor } from '../../http/pagination.ts';
 import { dispatchUpdates } from '../../realtime/dispatch.ts';
+import { buildFairJson } from '../fairs/fairSummary.ts';
 import type { Notification, NotificationKind } from './schemas.ts';
 import { sendPush } from './sendPush.ts';
 
@@ -44,8 +45,7 @@ export async function listNotifications(database: Database, userId: string, curs
   const rows = await queryRows<Notification>(
     database,
     `SELECT notifications.id, kind, created_at AS "createdAt", read_at IS NULL AS "isUnread",
-       json_build_object('id', fairs.id, 'format', format, 'date', date, 'venueName', venue_name)
-         AS fair
+       ${buildFairJson(['id', 'format', 'date', 'venueName'])} AS fair
      FROM notifications JOIN fairs ON fairs.id = fair_id
      WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (created_at, notifications.id) < ($2, $3))
      ORDER BY created_at DESC, notifications.id DESC LIMIT $4`,

@@ -4,7 +4,7 @@ import { RoleSchema } from '../../enums.ts';
 import { allowRoles } from '../../http/access.ts';
 import { describeJsonBody, describeJsonResponse, EMPTY_RESPONSE } from '../../http/contract.ts';
 import type { HttpApp } from '../../http/httpApp.ts';
-import { createPageSchema, TimeCursorSchema } from '../../http/pagination.ts';
+import { createPageSchema, TimeCursorQuerySchema } from '../../http/pagination.ts';
 import { listNotifications, markNotificationsRead } from './inbox.ts';
 import { getPreferences, registerPushToken, updatePreferences } from './preferences.ts';
 import {
@@ -26,7 +26,7 @@ export function registerNotificationRoutes(app: HttpApp, dependencies: Dependenc
       path: '/me/notifications',
       summary: 'List announcements, publishing digests and reminders, newest first',
       ...allowRoles(dependencies, ['seeker']),
-      request: { query: z.object({ cursor: TimeCursorSchema.optional() }) },
+      request: { query: TimeCursorQuerySchema },
       responses: describeJsonResponse(
         createPageSchema(NotificationSchema).extend({ unreadCount: z.int() }),
       ),

@@ -1,7 +1,7 @@
 import { queryRows } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addDays, getJapanDate, getJapanTime } from '../../time/japanTime.ts';
-import { buildVisibleExhibitCondition } from '../exhibits/visibility.ts';
+import { buildVisibleExhibitCondition, VISIBLE_SINCE } from '../exhibits/visibility.ts';
 import { deliverNotifications, type Recipient } from './inbox.ts';
 
 // Windows in Japan time. A run that a restart missed is made up for within the window only.
@@ -24,8 +24,7 @@ function listDigestRecipients({ pool }: Dependencies, now: Date) {
   return queryRows<Recipient>(
     pool,
     `WITH publications AS (
-       SELECT fair_id, date, max(greatest(
-         published_at, exhibitor_publish_from::timestamp AT TIME ZONE 'Asia/Tokyo')) AS visible_since
+       SELECT fair_id, date, max(${VISIBLE_SINCE}) AS visible_since
        FROM exhibits JOIN fairs ON fairs.id = fair_id
        WHERE date >= $2 AND status IN ('scheduled', 'open') AND ${buildVisibleExhibitCondition('$1')}
        GROUP BY fair_id, date

@@ -6,7 +6,7 @@ export const PushCategorySchema = z
   .openapi('PushCategory');
 
 /** The kinds that are also kept in the list behind the bell. */
-export const NotificationKindSchema = z
+const NotificationKindSchema = z
   .enum(['fair_announced', 'fair_cancelled', 'exhibitors_published', 'fair_tomorrow', 'fair_today'])
   .openapi('NotificationKind');
 export type NotificationKind = z.infer<typeof NotificationKindSchema>;

@@ -7,7 +7,7 @@ import { openSocket } from '../../../test/socketClient.ts';
 import { test } from '../../../test/test.ts';
 import { TODAY } from '../../../test/testClock.ts';
 import { changeFairStatus } from '../fairs/lifecycle.ts';
-import { notifyFairAnnounced } from './fairNotices.ts';
+import { enqueueFairAnnouncement } from './fairNotices.ts';
 import { PUSH_TEXTS } from './pushTexts.ts';
 import { sendScheduledNotifications } from './scheduledNotifications.ts';
 
@@ -18,7 +18,7 @@ async function reserveFair(server, seeker, date = TODAY) {
 }
 
 async function announceFair(server) {
-  await notifyFairAnnounced(server, (await createFair(server)).id);
+  await enqueueFairAnnouncement(server.pool, (await createFair(server)).id);
 }
 
 async function cancelFair(server, seeker) {

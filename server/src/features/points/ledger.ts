@@ -9,7 +9,7 @@ export const PointReasonSchema = z
   .enum(['reserved_attendance', 'interview', 'redemption', 'expiration', 'void', 'reversal'])
   .openapi('PointReason');
 
-export interface NewPointEntry {
+interface NewPointEntry {
   userId: string;
   fairId: string;
   reason: z.infer<typeof PointReasonSchema>;

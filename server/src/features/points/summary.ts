@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
-import { queryOptionalRow, queryRows, type Database } from '../../db/query.ts';
-import { ApiError } from '../../http/errors.ts';
+import { queryRows, type Database } from '../../db/query.ts';
+import { getFairSummary } from '../fairs/fairSummary.ts';
 import { countGiftUnits, PointReasonSchema } from './ledger.ts';
 
 const PointEntrySchema = z
@@ -23,8 +23,7 @@ export async function getPointSummary(
   userId: string,
   fairId: string,
 ): Promise<z.infer<typeof PointSummarySchema>> {
-  const fair = await queryOptionalRow(database, 'SELECT id FROM fairs WHERE id = $1', [fairId]);
-  if (!fair) throw new ApiError('not_found', `Fair ${fairId} does not exist`);
+  await getFairSummary(database, fairId);
 
   const entries = await queryRows<z.infer<typeof PointEntrySchema>>(
     database,

@@ -13,7 +13,6 @@ export function findProfile(database: Database, userId: string): Promise<Profile
   );
 }
 
-/** Stores nothing for a deleted user, so that a request in flight cannot undo the erasure. */
 export async function upsertProfile(
   database: Database,
   userId: string,
@@ -25,8 +24,7 @@ export async function upsertProfile(
     `INSERT INTO profiles (user_id, name, name_kana, search_key, birth_year, prefecture,
        current_job_type, years_experience, desired_job_types, desired_areas, skills, education,
        updated_at)
-     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13
-     FROM users WHERE id = $1 AND deleted_at IS NULL FOR SHARE
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      ON CONFLICT (user_id) DO UPDATE SET
        name = $2, name_kana = $3, search_key = $4, birth_year = $5, prefecture = $6,
        current_job_type = $7, years_experience = $8, desired_job_types = $9, desired_areas = $10,

@@ -1,10 +1,17 @@
 import { queryOptionalRow, queryRow, queryRows, type Transaction } from '../../db/query.ts';
 import type { FairStatus, ReservationStatus } from '../../enums.ts';
 
+/** The seeker and the fair of one reservation, and so of one balance. */
 export interface ReservationKey {
   userId: string;
   fairId: string;
 }
+
+/** A SQL expression on `reservations`: the time of the latest exit, or null. */
+export const EXITED_AT = `(
+  SELECT max(confirmed_at) FROM exit_requests
+  WHERE fair_id = reservations.fair_id AND user_id = reservations.user_id
+)`;
 
 /** Holds the fair's status until `transaction` ends. Other reservations can proceed meanwhile. */
 export function lockFairStatus(transaction: Transaction, fairId: string) {
@@ -15,6 +22,7 @@ export function lockFairStatus(transaction: Transaction, fairId: string) {
   );
 }
 
+/** Every write to a seeker's check-in, interviews, exits or points takes this lock first. */
 export function lockReservation(transaction: Transaction, { userId, fairId }: ReservationKey) {
   return queryOptionalRow<{ id: string; status: ReservationStatus }>(
     transaction,

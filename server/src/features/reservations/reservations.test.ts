@@ -7,10 +7,11 @@ import {
   createReservation,
 } from '../../../test/fixtures/fairs.ts';
 import { createSeeker, createStaff, createUser } from '../../../test/fixtures/users.ts';
+import { sendDuringUpdate } from '../../../test/locks.ts';
 import { test } from '../../../test/test.ts';
 import { TODAY } from '../../../test/testClock.ts';
 import type { TestServer } from '../../../test/testServer.ts';
-import { queryRows, runTransaction } from '../../db/query.ts';
+import { queryRows } from '../../db/query.ts';
 import { generateShortCode } from '../../tokens/shortCode.ts';
 
 vi.mock('../../tokens/shortCode.ts', { spy: true });
@@ -23,25 +24,6 @@ async function createScenario(server: TestServer, values?: Parameters<typeof cre
 async function selectStatuses(server: TestServer): Promise<string[]> {
   const rows = await queryRows<{ status: string }>(server.pool, 'SELECT status FROM reservations');
   return rows.map(({ status }) => status);
-}
-
-/** Sends a request while `sql` is uncommitted, and commits once the request waits for its lock. */
-async function sendDuringUpdate<Response>(
-  server: TestServer,
-  sql: string,
-  sendRequest: () => Promise<Response>,
-): Promise<Response> {
-  const { response } = await runTransaction(server.pool, async (transaction) => {
-    await transaction.query(sql);
-    const pendingResponse = sendRequest();
-    const blockedSessions = `SELECT FROM pg_stat_activity
-      WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    await expect
-      .poll(() => queryRows(server.pool, blockedSessions), { timeout: 10_000 })
-      .toHaveLength(1);
-    return { response: pendingResponse };
-  });
-  return response;
 }
 
 test('reserves a scheduled fair with a question', async ({ server }) => {
