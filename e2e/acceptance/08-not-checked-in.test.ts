@@ -15,6 +15,6 @@ test('Acceptance check 8: Not checked in', async ({ server, openPhone }) => {
   await expect(phone.getText('Check in first')).toBeVisible();
   expect((await server.pool.query('SELECT FROM interviews')).rowCount).toBe(0);
 
-  await phone.pressButton('Show my check-in code');
+  await phone.pressButton('My check-in code');
   await expect(phone.page.getByRole('img', { name: 'QR code' })).toBeVisible();
 });

@@ -5,7 +5,7 @@ import {
   getRedemptions,
   meetCompany,
 } from '../../server/test/fixtures/gifts.ts';
-import { chooseGifts, scanExitCode, selectBrands } from '../support/exit.ts';
+import { chooseGifts, openManualExit, scanExitCode, selectBrands } from '../support/exit.ts';
 import { expect, test } from '../support/test.ts';
 
 test('records an exit with zero units', async ({ server, openPhone }) => {
@@ -40,7 +40,7 @@ test('delivers the code by a retry after a provider failure', async ({ server, o
   await expect(seekerPhone.getText('Your gift is on its way')).toBeVisible();
 
   server.giftProvider.isFailing = false;
-  await staffPhone.pressButton('Next visitor');
+  await staffPhone.pressButton('Next attendee');
   await staffPhone.openTab('Gifts');
   await expect(staffPhone.getText('The gift provider reported an error')).toBeVisible();
   await staffPhone.pressButton('Retry');
@@ -69,13 +69,14 @@ test('asks for a new choice after an interview changed the units', async ({
   await expect(seekerPhone.getText('2 gifts')).toBeVisible();
 });
 
-test('issues gifts from Attendees for a visitor without a phone', async ({ server, openPhone }) => {
+test('issues gifts from Attendees for an attendee without a phone', async ({
+  server,
+  openPhone,
+}) => {
   const scenario = await createExitScenario(server, 500);
   const staffPhone = await openPhone({ user: scenario.staff });
 
-  await staffPhone.openTab('Attendees');
-  await staffPhone.getText('Haruka Mizuno').click();
-  await staffPhone.pressButton('Record exit');
+  await openManualExit(staffPhone);
   await selectBrands(staffPhone, ['Kiso Pay']);
   await staffPhone.pressButton('Issue');
 
@@ -96,4 +97,25 @@ test('shows a gift code offline after a restart', async ({ server, openPhone }) 
   await phone.openTab('Points');
 
   await expect(phone.getText(codes[0])).toBeVisible();
+});
+
+test('issues a second gift to a seeker who returns after an exit', async ({
+  server,
+  openPhone,
+}) => {
+  const scenario = await createExitScenario(server, 900);
+  await exitFair(scenario);
+  const seekerPhone = await openPhone({ user: scenario.seeker });
+  const staffPhone = await openPhone({ user: scenario.staff });
+  await meetCompany(server, scenario.seeker, scenario.fair);
+
+  await chooseGifts(seekerPhone, ['Kiso Pay']);
+  await scanExitCode(staffPhone, seekerPhone);
+  await staffPhone.pressButton('Issue');
+
+  await expect(seekerPhone.getText('Enjoy your gift')).toBeVisible();
+  expect(await getRedemptions(scenario)).toMatchObject([
+    { status: 'issued' },
+    { status: 'issued' },
+  ]);
 });

@@ -26,7 +26,7 @@ test('booth scan', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: seeker });
 
   await phone.pressButton('Scan a booth');
-  await captureScreen(phone, 'booth-scanner', phone.getText(/Point your camera/));
+  await captureScreen(phone, 'booth-scanner', phone.getText(/Point the camera/));
 
   await phone.setOffline(true);
   await phone.scanCode(token);
@@ -72,6 +72,10 @@ test('booth scan refusals', async ({ server, openPhone }) => {
   await phone.scanCode(issueQrToken(server, 'exit', randomUUID()).token);
   await captureScreen(phone, 'booth-scanner-exit-code', phone.getText('This is an exit code'));
 
+  await failRequests(phone, /^\/interviews/);
+  await phone.scanCode('FAILING');
+  await captureScreen(phone, 'booth-scanner-error', phone.getButton('Retry'));
+
   await stallRequests(phone, /^\/interviews/);
   await phone.scanCode('https://example.test');
   await captureScreen(phone, 'booth-scanner-loading', phone.getText('Checking the code…'));
@@ -100,6 +104,10 @@ test('shared profiles', async ({ server, openPhone }) => {
 
   await phone.pressButton(/Kisogawa Precision/);
   await captureScreen(phone, 'shared-profiles-snapshot', phone.getButton('Open chat'));
+
+  await phone.getButton('Close').last().click();
+  await phone.setOffline(true);
+  await captureScreen(phone, 'shared-profiles-offline', phone.getText(/^You're offline/));
 });
 
 test('shared profiles while failing and loading', async ({ server, openPhone }) => {

@@ -37,7 +37,7 @@ test('check-in code before the fair', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: seeker });
   await failRequests(phone, /check-in-token$/);
   await phone.pressButton('My check-in code');
-  await captureScreen(phone, 'check-in-code-error', phone.getText("Your code didn't load"));
+  await captureScreen(phone, 'check-in-code-error', phone.getButton('Retry'));
 
   await phone.page.unrouteAll();
   await captureScreen(phone, 'check-in-code-before', phone.getText('Show this at reception'));
@@ -64,6 +64,12 @@ test('check-in code in dark Japanese', async ({ server, openPhone }) => {
   await phone.pressButton('受付コードを表示');
   await captureScreen(phone, 'check-in-code-ja', phone.getText('受付で提示'));
 
-  await scanToken((await phone.readQrCode()).text);
+  const { text } = await phone.readQrCode();
+  await phone.setOffline(true);
+  await phone.page.clock.setSystemTime(Date.now() + 100_000);
+  await captureScreen(phone, 'check-in-code-expired-ja', phone.getText(/期限切れ/));
+
+  await phone.setOffline(false);
+  await scanToken(text);
   await captureScreen(phone, 'check-in-code-checked-in-ja', phone.getText('受付完了'));
 });

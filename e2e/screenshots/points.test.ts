@@ -9,14 +9,14 @@ import {
 import {
   createExitScenario,
   createGiftBrand,
-  createPendingRedemption,
   exitFair,
   meetCompany,
   requestExitToken,
 } from '../../server/test/fixtures/gifts.ts';
 import { createSeeker, createStaff } from '../../server/test/fixtures/users.ts';
 import type { TestServer } from '../../server/test/testServer.ts';
-import { scanExitCode, selectBrands } from '../support/exit.ts';
+import { chooseGifts, openManualExit, scanExitCode, selectBrands } from '../support/exit.ts';
+import type { Phone } from '../support/phone.ts';
 import {
   captureScreen,
   failRequests,
@@ -91,12 +91,12 @@ test('points and exit', async ({ server, openPhone }) => {
   await phone.setOffline(false);
 
   await staffPhone.openTab('Exit');
-  await captureScreen(staffPhone, 'exit-scanner', staffPhone.getText(/^Scan the visitor/));
+  await captureScreen(staffPhone, 'exit-scanner', staffPhone.getText(/attendee's exit code$/));
   await scanExitCode(staffPhone, phone);
   await captureScreen(staffPhone, 'exit-scanner-ready', staffPhone.getButton('Issue'));
   await staffPhone.setOffline(true);
   await staffPhone.pressButton('Issue');
-  await captureScreen(staffPhone, 'exit-scanner-offline', staffPhone.getText(/^No answer yet/));
+  await captureScreen(staffPhone, 'exit-scanner-unconfirmed', staffPhone.getText(/^No answer yet/));
   await staffPhone.setOffline(false);
 
   server.giftProvider.isFailing = true;
@@ -128,12 +128,44 @@ test('exit with zero units', async ({ server, openPhone }) => {
 
   const staffPhone = await openPhone({ user: scenario.staff });
   await staffPhone.openTab('Exit');
-  await staffPhone.getText(/^Scan the visitor/).waitFor();
+  await staffPhone.getText(/attendee's exit code$/).waitFor();
   await staffPhone.scanCode(usedToken);
   await captureScreen(staffPhone, 'exit-scanner-used', staffPhone.getText('Already used'));
-  await staffPhone.pressButton('Next visitor');
+  await staffPhone.pressButton('Next attendee');
   await staffPhone.scanCode(issueQrToken(server, 'check_in', scenario.reservation.id).token);
   await captureScreen(staffPhone, 'exit-scanner-refused', staffPhone.getText(/check-in code$/));
+});
+
+test('exit scanner refusals and failures', async ({ server, openPhone }) => {
+  const scenario = await createExitScenario(server, 900);
+  const expiredToken = await requestExitToken(scenario, [scenario.brand.id]);
+  server.clock.advanceSeconds(601);
+  const outdatedToken = await requestExitToken(scenario, [scenario.brand.id]);
+  await meetCompany(server, scenario.seeker, scenario.fair);
+  const phone = await openPhone({ user: scenario.staff });
+  await phone.openTab('Exit');
+  await phone.getText(/attendee's exit code$/).waitFor();
+
+  await phone.scanCode(expiredToken);
+  await captureScreen(phone, 'exit-scanner-expired', phone.getText('Code expired'));
+
+  await phone.pressButton('Scan again');
+  await phone.scanCode(outdatedToken);
+  await captureScreen(phone, 'exit-scanner-outdated', phone.getText('Selection outdated'));
+
+  await phone.pressButton('Scan again');
+  await phone.setOffline(true);
+  await phone.scanCode('UNSENT');
+  await captureScreen(phone, 'exit-scanner-offline', phone.getText('No connection'));
+
+  await phone.setOffline(false);
+  await failRequests(phone, /preview$/);
+  await phone.pressButton('Retry');
+  await captureScreen(phone, 'exit-scanner-error', phone.getText('Scan failed'));
+
+  await stallRequests(phone, /preview$/);
+  await phone.pressButton('Retry');
+  await captureScreen(phone, 'exit-scanner-loading', phone.getText('Checking…'));
 });
 
 test('points before a fair and after one', async ({ server, openPhone }) => {
@@ -150,9 +182,9 @@ test('points before a fair and after one', async ({ server, openPhone }) => {
   await captureScreen(phone, 'points-past-fair', phone.getButton('Choose gifts'));
 });
 
-for (const [state, interceptRequests] of [
-  ['loading', stallRequests],
-  ['error', failRequests],
+for (const [state, interceptRequests, getLandmark] of [
+  ['loading', stallRequests, (phone: Phone) => phone.getField('Loading')],
+  ['error', failRequests, (phone: Phone) => phone.getButton('Retry')],
 ] as const) {
   test(`points, exit and gifts: ${state}`, async ({ server, openPhone }) => {
     const { seeker, staff } = await createExitScenario(server, 500);
@@ -168,9 +200,22 @@ for (const [state, interceptRequests] of [
       });
       await phone.openTab(tab);
       if (name === 'exit') await phone.pressButton('Choose gifts and leave');
-      const landmark = state === 'error' ? phone.getButton('Retry') : phone.getField('Loading');
-      await captureScreen(phone, `${name}-${state}`, landmark);
+      await captureScreen(phone, `${name}-${state}`, getLandmark(phone));
     }
+  });
+
+  test(`exit code and manual exit: ${state}`, async ({ server, openPhone }) => {
+    const { seeker, staff } = await createExitScenario(server, 500);
+    const phone = await openPhone({ user: seeker });
+    await interceptRequests(phone, /\/token$/);
+    await chooseGifts(phone, ['Kiso Pay']);
+    await phone.getButton('Change gifts').waitFor();
+    await captureScreen(phone, `exit-code-${state}`, getLandmark(phone));
+
+    const staffPhone = await openPhone({ user: staff });
+    await interceptRequests(staffPhone, /exit-preview$/);
+    await openManualExit(staffPhone);
+    await captureScreen(staffPhone, `manual-exit-${state}`, getLandmark(staffPhone));
   });
 }
 
@@ -178,11 +223,13 @@ test('gifts and manual exit', async ({ server, openPhone }) => {
   const visit = await createVisit(server, ENGLISH);
   const { fair } = visit;
   const phone = await openPhone({ user: visit.staff });
-  await phone.openTab('Attendees');
-  await phone.getText('Haruka Mizuno').click();
-  await phone.pressButton('Record exit');
+  await openManualExit(phone);
   await selectBrands(phone, ['Kiso Pay']);
   await captureScreen(phone, 'manual-exit', phone.getButton('Issue'));
+  await phone.setOffline(true);
+  await phone.pressButton('Issue');
+  await captureScreen(phone, 'manual-exit-offline', phone.getText(/^No answer yet/));
+  await phone.setOffline(false);
   await phone.pressButton('Issue');
   await captureScreen(phone, 'manual-exit-issued', phone.getText('Gifts issued'));
 
@@ -196,6 +243,8 @@ test('gifts and manual exit', async ({ server, openPhone }) => {
   server.giftProvider.issue = () => Promise.reject(new OutOfStockError(visit.brand.id));
   await exitFair(await createExitScenario(server, 1000, visit));
   await captureScreen(phone, 'gifts', phone.getText('Out of stock: Kiso Pay'));
+  await phone.setOffline(true);
+  await captureScreen(phone, 'gifts-offline', phone.getText(/^You're offline/));
 });
 
 test('points and gifts in dark Japanese', async ({ server, openPhone }) => {
@@ -221,12 +270,15 @@ test('points and gifts in dark Japanese', async ({ server, openPhone }) => {
 
   const brandIds = visit.otherBrands.slice(0, 1).map(({ id }) => id);
   await staffPhone.openTab('退場');
-  await staffPhone.getText(/^来場者の退場コード/).waitFor();
+  await staffPhone.getText(/^退場コードにカメラ/).waitFor();
   await staffPhone.scanCode(await requestExitToken(visit, brandIds));
   await captureScreen(staffPhone, 'exit-scanner-ja', staffPhone.getButton('発行する'));
-  await staffPhone.pressButton('キャンセル');
+  server.giftProvider.isFailing = true;
+  await staffPhone.pressButton('発行する');
+  await captureScreen(staffPhone, 'exit-scanner-pending-ja', staffPhone.getButton('次の方へ'));
+  await captureScreen(phone, 'exit-pending-ja', phone.getText('ギフトを準備しています'));
 
-  await createPendingRedemption(server, visit, brandIds);
+  server.giftProvider.isFailing = false;
   await staffPhone.openTab('ギフト');
   await captureScreen(staffPhone, 'gifts-ja', staffPhone.getButton('再試行'));
   await staffPhone.pressButton('再試行');

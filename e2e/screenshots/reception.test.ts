@@ -84,10 +84,28 @@ test('reception', async ({ server, openPhone }) => {
   await captureScreen(phone, 'reception-recent', phone.getText('Recent scans'));
 });
 
+test('reception while failing and loading', async ({ server, openPhone }) => {
+  await createFair(server, { date: '2027-02-06' });
+  const phone = await openPhone({
+    user: await createStaff(server),
+    beforeLoad: (newPhone) => failRequests(newPhone, /^\/fairs$/),
+  });
+  await captureScreen(phone, 'reception-error', phone.getButton('Retry'));
+
+  await phone.page.unrouteAll();
+  await stallRequests(phone, /check-ins$/);
+  await phone.pressButton('Retry');
+  await captureScreen(phone, 'reception-not-today', phone.getText(/checks no one in today/));
+
+  await phone.scanCode('SLOW');
+  await captureScreen(phone, 'reception-loading', phone.getText('Checking…'));
+});
+
 test('reception without the camera', async ({ server, openPhone }) => {
   await createFair(server);
-  const phone = await openPhone({ user: await createStaff(server), cameraPermission: 'blocked' });
-  await captureScreen(phone, 'reception-camera-blocked', phone.getButton('Open settings'));
+  const user = await createStaff(server);
+  const phone = await openPhone({ user, cameraPermission: 'undetermined' });
+  await captureScreen(phone, 'reception-camera-prompt', phone.getButton('Allow camera'));
 
   await phone.openTab('Attendees');
   await captureScreen(phone, 'attendees-empty', phone.getText('No reservations yet'));

@@ -65,8 +65,15 @@ test('booth code and candidates', async ({ server, openPhone }) => {
   await phone.setOffline(true);
   await captureScreen(phone, 'candidates-offline', phone.getText(/^You're offline/));
 
+  await phone.pressButton(/Yui Kondo/);
+  await captureScreen(phone, 'candidate-detail-offline', phone.getButton('Open chat'));
+
+  await phone.pressButton('Back');
   await phone.openTab('Booth code');
   await captureScreen(phone, 'booth-code-offline', phone.getText(/^Valid until/));
+
+  await phone.page.clock.setSystemTime(Date.now() + 660_000);
+  await captureScreen(phone, 'booth-code-expired', phone.getText(/^This code expired/));
 });
 
 test('booth code and candidates while loading and failing', async ({ server, openPhone }) => {

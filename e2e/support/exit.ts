@@ -17,6 +17,13 @@ export async function selectBrands(phone: Phone, brandNames: string[]): Promise<
 /** Reads the exit code from the seeker's screen and shows it to the staff's exit scanner. */
 export async function scanExitCode(staffPhone: Phone, seekerPhone: Phone): Promise<void> {
   await staffPhone.openTab('Exit');
-  await staffPhone.getText("Scan the visitor's exit code").waitFor();
+  await staffPhone.getText("Point the camera at the attendee's exit code").waitFor();
   await staffPhone.scanCode((await seekerPhone.readQrCode()).text);
+}
+
+/** Opens the manual exit of the sample seeker from the Attendees tab. */
+export async function openManualExit(staffPhone: Phone): Promise<void> {
+  await staffPhone.openTab('Attendees');
+  await staffPhone.getText('Haruka Mizuno').click();
+  await staffPhone.pressButton('Record exit');
 }

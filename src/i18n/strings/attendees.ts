@@ -84,7 +84,7 @@ export const ja: Translation<typeof en> = {
     action: '受付を取り消す',
     deadline: '{{time}}まで受付を取り消せます。',
     title: '受付を取り消しますか？',
-    message: '{{name}}さんは「未来場」に戻り、付与した{{points}}ポイントも取り消されます。',
+    message: '{{name}}さんは「未来場」に戻り、付与した{{points}}ptも取り消されます。',
     confirm: '受付とポイントを取り消す',
     done: '受付を取り消しました',
   },

@@ -1,11 +1,11 @@
 import type { Translation } from '../translation';
 
 export const en = {
-  cardTitle: 'Show this to visitors',
-  cardSubtitle: 'A new code every 5 minutes',
+  codeTitle: 'Show this to visitors',
+  codeSubtitle: 'A new code every 5 minutes',
   booth: 'Booth {{boothNo}}',
-  offline: "You're offline. A connection is needed to renew the code.",
-  expired: "Reconnect to get a new one, or show the code on a colleague's phone.",
+  offline: "You're offline. A connection is needed for a new code.",
+  codeFallback: "Check your connection, or show the code on a colleague's phone.",
   noScans: 'No profiles yet today',
   noScansHint: 'Each scan appears here as it happens',
   todayCount_one: '{{count}} profile today',
@@ -15,7 +15,7 @@ export const en = {
   unpublished: {
     title: "Your booth isn't published yet",
     message:
-      "Visitors can't send you their profiles until the organizer publishes it. Please ask the venue staff.",
+      "Visitors can't send their profiles until the organizer publishes it. Please ask staff.",
   },
   closed: {
     title: 'This fair has ended',
@@ -34,13 +34,13 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  cardTitle: '来場者に提示',
-  cardSubtitle: '5分ごとに更新',
+  codeTitle: '来場者に提示',
+  codeSubtitle: '5分ごとに自動更新',
   booth: 'ブース {{boothNo}}',
   offline: 'オフラインです。コードの更新には通信が必要です。',
-  expired: '通信を回復するか、他の担当者の端末でコードを表示してください。',
+  codeFallback: '通信状況を確認するか、他の担当者の端末でコードを表示してください。',
   noScans: '本日の受信はまだありません',
-  noScansHint: 'スキャンされるとすぐに表示されます',
+  noScansHint: '読み取られるとすぐに表示されます',
   todayCount_one: '本日 {{count}}名',
   todayCount_other: '本日 {{count}}名',
   justReceived: 'プロフィールが届きました',

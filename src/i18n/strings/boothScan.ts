@@ -3,17 +3,17 @@ import type { Translation } from '../translation';
 export const en = {
   title: 'Scan a booth',
   subtitle: '{{points}} points for each company you meet',
-  hint: "Point your camera at the recruiter's code.",
+  hint: "Point the camera at the recruiter's booth code",
   privacy: 'Nothing is sent until you have seen it and agreed.',
   offline: "You're offline. Scanning a booth needs a connection.",
   checking: 'Checking the code…',
   failureTitle: "We couldn't check the code",
   scanAgain: 'Scan again',
-  showCheckInCode: 'Show my check-in code',
-  viewFair: 'View this fair',
+  showCheckInCode: 'My check-in code',
+  viewFair: 'View the fair',
   openChat: 'Open chat',
   noReservation:
-    '{{company}} is at a fair you have no reservation for ({{fair}}). Reserve it, then check in at its reception.',
+    '{{company}} is at a fair you have no reservation for ({{fair}}). Please ask at its reception.',
   refusalTitles: {
     invalid_code: "That isn't a booth code",
     code_expired: 'This code has expired',
@@ -44,10 +44,6 @@ export const en = {
   unlocked: {
     title: 'Chat unlocked',
     message: '{{company}} has your profile.\nYou can message them any time.',
-    balance: '{{balance}} points',
-    giftEarned: 'You just earned a gift',
-    giftProgress_one: 'One more company earns a gift',
-    giftProgress_other: '{{count}} more companies earn a gift',
     nextBooth: 'Next on your list · Booth {{boothNo}}',
   },
   shared: {
@@ -63,17 +59,16 @@ export const en = {
 export const ja: Translation<typeof en> = {
   title: 'スキャン',
   subtitle: '1社と面談するごとに{{points}}pt',
-  hint: '採用担当者のコードにカメラを向けてください。',
+  hint: 'ブースコードにカメラを向けてください',
   privacy: '内容を確認して同意するまで、何も送信されません。',
-  offline: 'オフラインです。スキャンには通信が必要です。',
+  offline: 'オフラインです。読み取りには通信が必要です。',
   checking: 'コードを確認しています…',
   failureTitle: 'コードを確認できませんでした',
-  scanAgain: 'もう一度スキャン',
+  scanAgain: 'もう一度読み取る',
   showCheckInCode: '受付コードを表示',
-  viewFair: 'このフェアを見る',
+  viewFair: 'フェアの詳細を見る',
   openChat: 'チャットを開く',
-  noReservation:
-    '{{company}}が出展している「{{fair}}」の予約がありません。予約のうえ、受付をお済ませください。',
+  noReservation: '{{company}}が出展している「{{fair}}」の予約がありません。受付でご相談ください。',
   refusalTitles: {
     invalid_code: 'ブースコードではありません',
     code_expired: 'コードの有効期限が切れています',
@@ -104,17 +99,13 @@ export const ja: Translation<typeof en> = {
   },
   unlocked: {
     title: 'チャット開始',
-    message: '{{company}}にプロフィールを送信しました。',
-    balance: '{{balance}} pt',
-    giftEarned: 'ギフトを1つ獲得',
-    giftProgress_one: 'あと1社でギフト獲得',
-    giftProgress_other: 'あと{{count}}社でギフト獲得',
+    message: '{{company}}に\nプロフィールを送信しました。',
     nextBooth: '次の訪問先 · ブース {{boothNo}}',
   },
   shared: {
     title: 'プロフィール送信先',
     explanation:
-      '各企業には送信時点のプロフィールが届いています。その後の編集は反映されず、アカウントを削除すると消去されます。',
+      '各企業には送信時点の内容が届いています。その後の編集は反映されません。アカウントを削除すると消去されます。',
     sentAt: '{{date}}{{time}}',
     emptyTitle: 'まだどの企業にも送っていません',
     emptyMessage: 'ブースコードを読み取り、送信に同意した企業にのみ届きます。',

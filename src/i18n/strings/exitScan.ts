@@ -3,44 +3,44 @@ import type { Translation } from '../translation';
 export const en = {
   title: 'Exit',
   subtitle: 'Accepts exit codes of any fair',
-  hint: "Scan the visitor's exit code",
-  checking: 'Checking the code…',
+  hint: "Point the camera at the attendee's exit code",
+  previewFailed: 'Scan failed',
   issue: 'Issue',
   recordExit: 'Record exit',
-  next: 'Next visitor',
+  next: 'Next attendee',
   scanAgain: 'Scan again',
   offline: "You're offline. Exits need a connection.",
   deletedAccount: 'Deleted account',
   unconfirmed: 'No answer yet. Try again to see the outcome. Nothing is ever issued twice.',
   outcomes: {
-    issued: { title: 'Gifts issued', message: "The codes are in the visitor's app." },
+    issued: { title: 'Gifts issued', message: "The codes are in the attendee's app." },
     recorded: { title: 'Exit recorded', message: 'The exit is on record, with no gifts to issue.' },
     pending: {
       title: 'Gifts pending',
-      message: 'The exit is recorded and the visitor can leave. Retry now, or later from Gifts.',
+      message: 'The exit is recorded and the attendee can leave. Retry now, or later from Gifts.',
     },
     failed: {
       title: 'Gifts cancelled',
-      message: 'The organizer returned the points. The visitor can choose again.',
+      message: 'The organizer returned the points. The attendee can choose again.',
     },
   },
   alreadyUsed: 'Already used',
   refusals: {
     invalid_code: {
       title: 'Not a Meguri code',
-      message: 'Ask the visitor to open their exit code from Points.',
+      message: 'Ask the attendee to open their exit code from Points.',
     },
     code_expired: {
       title: 'Code expired',
-      message: 'Ask the visitor to reconnect for a new code, or find them in Attendees.',
+      message: 'Ask for a new code, or find them in Attendees.',
     },
     selection_outdated: {
       title: 'Selection outdated',
-      message: 'No points were used. Ask the visitor to choose their gifts again.',
+      message: 'No points were used. Ask the attendee to choose their gifts again.',
     },
     not_checked_in: {
       title: 'Not checked in',
-      message: 'This visitor has no check-in at this fair, so there is no exit to record.',
+      message: 'This attendee has no check-in at this fair, so there is no exit to record.',
     },
   },
   pendingReasons: {
@@ -51,7 +51,7 @@ export const en = {
   },
   manual: {
     title: 'Exit without a phone',
-    note: "Check the visitor's name first. The codes will wait in their app.",
+    note: "Check the attendee's name first. The codes will wait in their app.",
     exitedAt: 'An exit was already recorded: {{time}}.',
     outdated: 'The points or the available gifts have changed. Nothing was issued. Choose again.',
     noBrands: 'No gift brand is available. Please contact the organizer.',
@@ -63,7 +63,7 @@ export const en = {
     pending: 'Pending at all fairs',
     pendingSince: 'Since {{time}}',
     retryAll: 'Retry these {{count}}',
-    allIssued: "Issued. The codes are in the visitor's app.",
+    allIssued: "Issued. The codes are in the attendee's app.",
     notIssued_one: "{{count}} still couldn't be issued.",
     notIssued_other: "{{count}} still couldn't be issued.",
     deletedNote: 'Nobody can read these codes. Ask the organizer to cancel this gift.',
@@ -76,8 +76,8 @@ export const en = {
 export const ja: Translation<typeof en> = {
   title: '退場',
   subtitle: 'すべてのフェアに対応',
-  hint: '来場者の退場コードを読み取ってください',
-  checking: 'コードを確認しています…',
+  hint: '退場コードにカメラを向けてください',
+  previewFailed: '確認できません',
   issue: '発行する',
   recordExit: '退場を記録',
   next: '次の方へ',
@@ -87,36 +87,36 @@ export const ja: Translation<typeof en> = {
   unconfirmed:
     '応答がありません。もう一度押すと結果を確認できます。二重に発行されることはありません。',
   outcomes: {
-    issued: { title: '発行しました', message: 'コードは来場者のアプリに届いています。' },
+    issued: { title: '発行完了', message: 'コードは来場者のアプリに届いています。' },
     recorded: {
-      title: '退場を記録しました',
+      title: '退場完了',
       message: '退場は記録済みです。発行するギフトはありません。',
     },
     pending: {
-      title: 'ギフト発行待ち',
-      message: '退場は記録済みで、お帰りいただけます。再試行は「ギフト」からもできます。',
+      title: '発行待ち',
+      message: 'お帰りいただけます。後から「ギフト」でも再試行できます。',
     },
     failed: {
-      title: 'ギフト発行中止',
+      title: '発行中止',
       message: '主催者がポイントを返還しました。来場者はギフトを選び直せます。',
     },
   },
-  alreadyUsed: '使用済みのコード',
+  alreadyUsed: '使用済み',
   refusals: {
     invalid_code: {
-      title: 'Meguriのコードではありません',
+      title: '対象外のコード',
       message: '「ポイント」から退場コードを表示するようご案内ください。',
     },
     code_expired: {
-      title: '有効期限切れ',
-      message: '通信を回復してコードを更新していただくか、来場者一覧から探してください。',
+      title: '期限切れ',
+      message: '新しいコードを表示していただくか、「来場者」から検索してください。',
     },
     selection_outdated: {
-      title: '選び直しが必要です',
+      title: '選び直しが必要',
       message: 'ポイントは使われていません。ギフトをもう一度選ぶようご案内ください。',
     },
     not_checked_in: {
-      title: '受付が済んでいません',
+      title: '受付記録なし',
       message: 'このフェアの受付記録がないため、退場を記録できません。',
     },
   },

@@ -4,7 +4,7 @@ export const en = {
   title: 'Reception',
   subtitle: '{{fair}} · {{checkedIn}} of {{reserved}} checked in',
   hint: "Point the camera at the attendee's check-in code",
-  offline: "No connection. Check-ins can't be confirmed until it returns.",
+  offline: "You're offline. Check-ins need a connection.",
   notToday: 'This scanner is set to the fair on {{date}}, so it checks no one in today.',
   closed: 'This fair is closed, so this scanner checks no one in.',
   noFairs: {
@@ -42,8 +42,8 @@ export const en = {
 export const ja: Translation<typeof en> = {
   title: '受付',
   subtitle: '{{fair}} · 受付 {{checkedIn}}／{{reserved}}名',
-  hint: '来場者の受付コードにカメラを向けてください',
-  offline: 'オフラインです。接続が戻るまで受付を確定できません。',
+  hint: '受付コードにカメラを向けてください',
+  offline: 'オフラインです。受付には通信が必要です。',
   notToday: '{{date}}のフェアが選択されているため、本日は受付できません。',
   closed: 'このフェアは終了しているため、受付できません。',
   noFairs: {
@@ -73,7 +73,7 @@ export const ja: Translation<typeof en> = {
     code_expired: '新しいコードを表示していただくか、お名前をご確認ください。',
     fair_mismatch: 'ご予約：{{fair}} · {{venueName}}',
     fair_not_active: '受付できるのは、開催当日のフェア終了までです。',
-    invalid_code: 'アプリの受付コードを表示していただいてください。',
+    invalid_code: 'アプリの受付コードを表示するようご案内ください。',
   },
   repeatAt: '{{time}}に受付済み',
 };

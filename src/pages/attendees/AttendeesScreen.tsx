@@ -2,21 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { FairSwitcher } from '../../components/FairSwitcher';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { useDebounce } from '../../hooks/useDebounce';
-import { useFormat } from '../../i18n/useFormat';
 import { NoFairScreen } from '../reception/NoFairScreen';
+import { StaffHeader } from '../reception/StaffHeader';
 import { useReceptionFair } from '../reception/useReceptionFair';
 import { AttendeeFilterChips } from './AttendeeFilterChips';
 import { AttendeeList } from './AttendeeList';
 
 export function AttendeesScreen() {
   const { t } = useTranslation();
-  const { formatFairLabel } = useFormat();
-  const { fair, fairs, selectFairId } = useReceptionFair();
+  const { fair } = useReceptionFair();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Schemas['AttendeeFilter']>('all');
   const term = useDebounce(searchText.trim());
@@ -28,22 +25,7 @@ export function AttendeesScreen() {
 
   if (!fair) return <NoFairScreen title={t('attendees.title')} />;
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          leading="account"
-          title={t('attendees.title')}
-          subtitle={
-            <FairSwitcher
-              fairs={fairs}
-              selectedFairId={fair.id}
-              label={formatFairLabel(fair)}
-              onSelect={selectFairId}
-            />
-          }
-        />
-      }
-    >
+    <Screen header={<StaffHeader title={t('attendees.title')} />}>
       <View className="gap-2 px-5 pb-2">
         <SearchField
           placeholder={t('attendees.searchPlaceholder')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getFailureCode } from '../../api/errors';
 import { invalidateByEvents } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -16,13 +17,20 @@ interface UndoCheckInSheetProps {
 export function UndoCheckInSheet({ fairId, attendee, onUndone, onClose }: UndoCheckInSheetProps) {
   const { t } = useTranslation();
   const { api, queryClient } = useServices();
+
+  function finishUndo(): void {
+    showToast(t('attendees.undo.done'));
+    onUndone({ ...attendee, status: 'reserved', checkedInAt: null });
+  }
+
   const { mutate, isPending, error } = api.useMutation(
     'delete',
     '/fairs/{fairId}/attendees/{reservationId}/check-in',
     {
-      onSuccess() {
-        showToast(t('attendees.undo.done'));
-        onUndone({ ...attendee, status: 'reserved', checkedInAt: null });
+      onSuccess: finishUndo,
+      onError(failure) {
+        // An earlier attempt whose response was lost, or a colleague, has already undone it.
+        if (getFailureCode(failure) === 'not_checked_in') finishUndo();
       },
       onSettled: () => void invalidateByEvents(queryClient, ['checkIn.changed']),
     },

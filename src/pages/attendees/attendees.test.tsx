@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { CHECKED_IN_ATTENDEE, OK_OUTCOME, RESERVED_ATTENDEE } from '../../../test/attendeeSamples';
 import { createErrorResponse, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
@@ -15,7 +16,11 @@ async function renderAttendees(attendee: object, routes: FakeRoutes = {}) {
     routes: {
       'GET /fairs': { items: [FAIR] },
       'GET /fairs/fair-1/attendee-counts': { reserved: 1630, checkedIn: 412, exited: 57 },
-      'GET /fairs/fair-1/attendees/reservation-1': { undoableUntil: null, actions: [], ...attendee },
+      'GET /fairs/fair-1/attendees/reservation-1': {
+        undoableUntil: null,
+        actions: [],
+        ...attendee,
+      },
       [SEARCH_ROUTE]: { items: [attendee], nextCursor: null },
       ...routes,
     },
@@ -23,10 +28,6 @@ async function renderAttendees(attendee: object, routes: FakeRoutes = {}) {
   fireEvent.press(await screen.findByRole('tab', { name: 'Attendees' }));
   await screen.findByText('Haruka Mizuno');
   return app;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows the reserved, checked-in and exited counts', async () => {
@@ -109,4 +110,16 @@ test('offers an exit but no undo once the undo is no longer allowed', async () =
 
   expect(screen.getByRole('button', { name: 'Record exit' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Undo check-in' })).toBeNull();
+});
+
+test('finishes an undo that an earlier attempt has already made', async () => {
+  const refusal = createErrorResponse(409, 'not_checked_in');
+  await renderAttendees(UNDOABLE_ATTENDEE, { [UNDO_ROUTE]: refusal });
+  await pressButton(/Haruka Mizuno/);
+
+  await pressButton('Undo check-in');
+  await pressButton('Undo and take points back');
+
+  await waitFor(() => expect(screen.queryByText('Undo this check-in?')).toBeNull());
+  expect(screen.queryByText(/check in at reception first/)).toBeNull();
 });

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { Schemas } from '../../api/types';
@@ -7,6 +6,7 @@ import { Reveal } from '../../components/Reveal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useValueChange } from '../../hooks/useValueChange';
 import { getJapanTime } from '../../i18n/japanTime';
 import { useServices } from '../../services/services';
 
@@ -17,15 +17,12 @@ function useScanFeedback(candidateCount: number): void {
   const { t } = useTranslation();
   const { haptics } = useServices().device;
   const isVisible = useIsScreenVisible();
-  const previousCount = useRef(candidateCount);
 
-  useEffect(() => {
-    if (isVisible && candidateCount > previousCount.current) {
-      haptics.playFeedback('success');
-      AccessibilityInfo.announceForAccessibility(t('boothCode.justReceived'));
-    }
-    previousCount.current = candidateCount;
-  }, [candidateCount, haptics, isVisible, t]);
+  useValueChange(candidateCount, (count, previousCount) => {
+    if (!isVisible || count < previousCount) return;
+    haptics.playFeedback('success');
+    AccessibilityInfo.announceForAccessibility(t('boothCode.justReceived'));
+  });
 }
 
 /** Today's count and the latest scan. It omits the name, because other visitors see this screen. */

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { SERVER_TIME } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, RECRUITER } from '../../../test/samples';
@@ -72,7 +73,7 @@ test.each([
 test("switches to the day's other fair", async () => {
   await renderBoothCode([EXHIBIT, ENGINEER_EXHIBIT]);
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Switch fair/ }));
+  await pressButton(/^Switch fair/);
   fireEvent.press(await screen.findByRole('radio', { name: /Engineer fair/ }));
 
   expect(await screen.findByText('Booth C-02')).toBeOnTheScreen();
@@ -82,4 +83,18 @@ test("opens on the day's fair that is still running", async () => {
   await renderBoothCode([{ ...EXHIBIT, fair: { ...FAIR, status: 'closed' } }, ENGINEER_EXHIBIT]);
 
   expect(await screen.findByText('Booth C-02')).toBeOnTheScreen();
+});
+
+test('does not report an expired cached code while the next one loads', async () => {
+  const { network, services } = await renderBoothCode([EXHIBIT]);
+  await screen.findByLabelText('QR code');
+  fireEvent.press(screen.getByRole('tab', { name: 'Candidates' }));
+  await screen.findByText('No candidates yet');
+  services.serverClock.synchronize('2027-01-23T02:20:00.000Z');
+  network.routes['GET /fairs/fair-1/booth-token'] = () => new Promise(() => {});
+
+  await pressButton('Show booth code');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText(/This code expired/)).toBeNull();
 });

@@ -2,7 +2,7 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/services';
 
 // An exhibit becomes visible when its publishing time passes, which no event announces.
-const REFETCH_INTERVAL_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
 /** The exhibits of the recruiter's company at past and upcoming fairs, oldest first. */
 export function useCompanyExhibits() {
@@ -10,7 +10,7 @@ export function useCompanyExhibits() {
   const isVisible = useIsScreenVisible();
   return api.useQuery('get', '/me/exhibits', undefined, {
     select: ({ items }) => items,
-    refetchInterval: isVisible && REFETCH_INTERVAL_MS,
+    refetchInterval: isVisible && POLL_INTERVAL_MS,
     meta: { invalidateOn: ['fairs.changed', 'exhibits.changed', 'candidates.changed'] },
   });
 }

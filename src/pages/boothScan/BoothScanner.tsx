@@ -36,7 +36,8 @@ export function BoothScanner({ onUnlock }: BoothScannerProps) {
   const isOnline = useIsOnline();
   const scan = useBoothScan(onUnlock);
   const { consent, refusal, error, isPending } = scan;
-  const hasProblem = Boolean(refusal ?? error);
+  const hasError = Boolean(refusal ?? error);
+  const isPaused = isPending || consent !== undefined;
 
   function renderStatus() {
     if (consent) return null;
@@ -53,9 +54,9 @@ export function BoothScanner({ onUnlock }: BoothScannerProps) {
         title={t('boothScan.title')}
         subtitle={t('boothScan.subtitle', { points: INTERVIEW_POINTS })}
         leading="back"
-        hint={hasProblem || consent ? undefined : t('boothScan.hint')}
-        frameTone={hasProblem ? 'warning' : 'idle'}
-        isPaused={isPending || consent !== undefined}
+        hint={hasError || isPaused ? undefined : t('boothScan.hint')}
+        frameTone={hasError ? 'warning' : 'idle'}
+        isPaused={isPaused}
         onScan={scan.previewCode}
       >
         {renderStatus()}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isTransientFailure } from '../../api/errors';
 import type { Schemas } from '../../api/types';
-import { Banner, FailureBanner, Note } from '../../components/Banner';
+import { Banner, Note } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ConfirmationFailure } from '../../components/ConfirmationFailure';
 import { ProfileTable } from '../../components/ProfileTable';
 import { Sheet } from '../../components/Sheet';
 import { INTERVIEW_POINTS } from '../../domain/points';
@@ -27,7 +27,6 @@ export function ConsentSheet({
   onClose,
 }: ConsentSheetProps) {
   const { t } = useTranslation();
-  const isUnconfirmed = Boolean(error) && isTransientFailure(error);
 
   return (
     <Sheet onClose={onClose}>
@@ -38,11 +37,7 @@ export function ConsentSheet({
       )}
       {unblocksCompany && <Banner icon="block" message={t('boothScan.consent.unblocksCompany')} />}
       <Note message={t('boothScan.consent.privacy')} />
-      {isUnconfirmed ? (
-        <Banner tone="danger" icon="warning" message={t('boothScan.consent.unconfirmed')} />
-      ) : (
-        <FailureBanner error={error} />
-      )}
+      <ConfirmationFailure error={error} unconfirmedMessage={t('boothScan.consent.unconfirmed')} />
       <Button
         label={t('boothScan.consent.confirm', { points: INTERVIEW_POINTS })}
         isBusy={isSending}

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { FakeRoutes } from '../../../test/fakeNetwork';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
+import { failRequest, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, PROFILE, SEEKER } from '../../../test/samples';
 
@@ -18,14 +19,6 @@ const CONSENT = {
 };
 const RECEIPT = { result: 'ok', booth: BOOTH, conversationId: 'conversation-1', balance: 400 };
 const CONFIRM_LABEL = 'Send profile and earn 100 points';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function failRequest(): never {
-  throw new TypeError('Network request failed');
-}
 
 async function scanCode(routes: FakeRoutes = {}) {
   const app = await renderApp({
@@ -49,7 +42,7 @@ test('sends nothing when the seeker declines', async () => {
 
   await pressButton('Not now');
 
-  await screen.findByText(/Point your camera/);
+  await screen.findByText(/Point the camera/);
   expect(network.getRequests('POST /interviews')).toEqual([]);
 });
 
@@ -106,10 +99,10 @@ test('replaces the consent sheet with the refusal when the code expires meanwhil
 test.each([
   ["That isn't a booth code", 'Scan again', { result: 'invalid_code' }],
   ['This is an exit code', 'Scan again', { result: 'token_purpose_mismatch', purpose: 'exit' }],
-  ['Check in first', 'View this fair', { result: 'not_checked_in', booth: BOOTH }],
+  ['Check in first', 'View the fair', { result: 'not_checked_in', booth: BOOTH }],
   [
     'This booth is at another fair',
-    'Show my check-in code',
+    'My check-in code',
     { result: 'fair_mismatch', booth: BOOTH, hasReservation: true },
   ],
 ])('shows the refusal "%s" with the action "%s"', async (title, action, refusal) => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { enterText, pressButton } from '../../../test/actions';
 import { createErrorResponse, SERVER_TIME, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, PROFILE, RECRUITER } from '../../../test/samples';
@@ -20,10 +21,6 @@ const CANDIDATE: Schemas['Candidate'] = {
 const EXHIBIT = { fair: CANDIDATE.fair, boothNo: 'A-04', isVisible: true, candidateCount: 1 };
 const STATUS_COUNTS = { new: 1, shortlisted: 0, contacted: 0, declined: 0 };
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openCandidates(routes: FakeRoutes = {}) {
   const app = await renderApp({
     user: RECRUITER,
@@ -42,10 +39,6 @@ async function openCandidate(routes?: FakeRoutes) {
   const app = await openCandidates(routes);
   await pressButton(/Haruka Mizuno/);
   return app;
-}
-
-async function typeNote(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Team note'), text);
 }
 
 test("lists a past fair's candidates", async () => {
@@ -91,7 +84,7 @@ test('returns to the stored status when saving fails', async () => {
 
 test('keeps the typed note when saving fails', async () => {
   await openCandidate({ [NOTE_ROUTE]: createErrorResponse(500, 'internal_error') });
-  await typeNote('Call on Monday');
+  await enterText('Team note', 'Call on Monday');
 
   await pressButton('Save note');
 
@@ -101,7 +94,7 @@ test('keeps the typed note when saving fails', async () => {
 
 test("shows a colleague's concurrent note beside the draft", async () => {
   const { network } = await openCandidate({ [NOTE_ROUTE]: createErrorResponse(409, 'conflict') });
-  await typeNote('Call on Monday');
+  await enterText('Team note', 'Call on Monday');
   network.routes[DETAIL_ROUTE] = { ...CANDIDATE, note: 'Tour booked' };
 
   await pressButton('Save note');
@@ -113,14 +106,14 @@ test("shows a colleague's concurrent note beside the draft", async () => {
 test('does not save a note of more than 1,000 characters', async () => {
   await openCandidate();
 
-  await typeNote('a'.repeat(1001));
+  await enterText('Team note', 'a'.repeat(1001));
 
   expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
 });
 
 test('asks before leaving with an unsaved note', async () => {
   await openCandidate();
-  await typeNote('Call on Monday');
+  await enterText('Team note', 'Call on Monday');
 
   await pressButton('Back');
 

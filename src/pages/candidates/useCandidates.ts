@@ -1,11 +1,14 @@
 import { keepPreviousData, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { invalidateByEvents } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/services';
 
 const LIST_PATH = '/fairs/{fairId}/candidates';
 const DETAIL_PATH = '/candidates/{interviewId}';
 const UNPERSISTED_GC_TIME_MS = 5 * 60_000;
+// The socket can be down, and the header's count refreshes at this interval too.
+const POLL_INTERVAL_MS = 60_000;
 
 export interface CandidateFilter {
   search: string;
@@ -15,6 +18,7 @@ export interface CandidateFilter {
 /** The pages of a fair's candidates. Only the unfiltered list is stored on the phone. */
 export function useCandidates(fairId: string, filter: CandidateFilter) {
   const { api } = useServices();
+  const isVisible = useIsScreenVisible();
   const isPersisted = filter.search === '' && filter.status === undefined;
   return api.useInfiniteQuery(
     'get',
@@ -24,6 +28,7 @@ export function useCandidates(fairId: string, filter: CandidateFilter) {
       initialPageParam: null,
       getNextPageParam: ({ nextCursor }: Schemas['CandidatePage']) => nextCursor,
       placeholderData: keepPreviousData,
+      refetchInterval: isVisible && POLL_INTERVAL_MS,
       gcTime: isPersisted ? Infinity : UNPERSISTED_GC_TIME_MS,
       meta: { invalidateOn: ['candidates.changed'], isPersisted },
     },

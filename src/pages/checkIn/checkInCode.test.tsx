@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import QrCode from 'react-native-qrcode-svg';
+import { pressButton } from '../../../test/actions';
 import { SERVER_TIME } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, RESERVATION, SEEKER } from '../../../test/samples';
@@ -43,7 +44,7 @@ async function openCheckInCode({ fair = RESERVED_FAIR, phoneClockErrorMs = 0 } =
       };
     },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'My check-in code' }));
+  await pressButton('My check-in code');
   await screen.findByRole('img', { name: 'QR code' });
   return { ...app, connection };
 }
@@ -117,7 +118,7 @@ test('releases the brightness and the wake lock in the background', async () => 
 test('releases the brightness and the wake lock on leaving', async () => {
   const { device } = await openCheckInCode();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(device.display.requestCounts).toEqual({ brightness: 0, awake: 0 });
 });
@@ -180,4 +181,27 @@ test('replaces the code with a notice when the fair is cancelled', async () => {
 
   expect(screen.getByRole('heading', { name: 'This fair is cancelled' })).toBeOnTheScreen();
   expect(screen.queryByRole('img', { name: 'QR code' })).toBeNull();
+});
+
+test('returns to the code after an undo while the socket is down', async () => {
+  const { network } = await openCheckInCode();
+  network.routes['GET /fairs'] = { items: [CHECKED_IN_FAIR] };
+  await advanceSeconds(5);
+
+  network.routes['GET /fairs'] = { items: [RESERVED_FAIR] };
+  await advanceSeconds(5);
+
+  expect(screen.getByRole('img', { name: 'QR code' })).toBeOnTheScreen();
+});
+
+test('invalidates the cached points after a check-in while the socket is down', async () => {
+  const { network, services } = await openCheckInCode();
+  const queryKey = ['points'];
+  const meta = { invalidateOn: ['points.changed'] } as const;
+  await services.queryClient.prefetchQuery({ queryKey, queryFn: () => 0, meta });
+  network.routes['GET /fairs'] = { items: [CHECKED_IN_FAIR] };
+
+  await advanceSeconds(5);
+
+  expect(services.queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true);
 });

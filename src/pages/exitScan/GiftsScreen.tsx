@@ -3,26 +3,26 @@ import { View } from 'react-native';
 import { invalidateByEvents } from '../../api/queryClient';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { FairSwitcher } from '../../components/FairSwitcher';
 import { List } from '../../components/List';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useToday } from '../../hooks/useServerTime';
 import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services/services';
+import { StaffHeader } from '../reception/StaffHeader';
 import { useReceptionFair } from '../reception/useReceptionFair';
 import { GiftTotals } from './GiftTotals';
 import { PendingRedemptionCard } from './PendingRedemptionCard';
 import { usePendingRedemptionCount } from './usePendingRedemptionCount';
-import { usePendingRedemptions, useRedemptionRetry } from './usePendingRedemptions';
+import { usePendingRedemptions } from './usePendingRedemptions';
+import { useRedemptionRetry } from './useRedemptionRetry';
 
 export function GiftsScreen() {
   const { t } = useTranslation();
   const { queryClient } = useServices();
-  const { formatFairLabel, formatNumber } = useFormat();
-  const { fairs, fair, selectFairId } = useReceptionFair();
+  const { formatNumber } = useFormat();
+  const { fair } = useReceptionFair();
   const today = useToday();
   const query = usePendingRedemptions();
   const pendingCount = usePendingRedemptionCount();
@@ -31,14 +31,6 @@ export function GiftsScreen() {
   const retryingIds = retry.isPending ? retry.variables.map(({ id }) => id) : [];
   const deliverableExits = exits.filter(({ name }) => name !== null);
 
-  const switcher = fair && (
-    <FairSwitcher
-      fairs={fairs}
-      selectedFairId={fair.id}
-      label={formatFairLabel(fair)}
-      onSelect={selectFairId}
-    />
-  );
   const listHeader = (
     <View className="gap-3 pb-3">
       <SectionTitle title={t('exitScan.gifts.pending')} detail={formatNumber(pendingCount)} />
@@ -56,11 +48,7 @@ export function GiftsScreen() {
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader leading="account" title={t('exitScan.gifts.title')} subtitle={switcher} />
-      }
-    >
+    <Screen header={<StaffHeader title={t('exitScan.gifts.title')} />}>
       <QueryView query={query}>
         {() => (
           <List

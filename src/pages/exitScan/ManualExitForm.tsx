@@ -5,6 +5,7 @@ import type { Schemas } from '../../api/types';
 import { Banner, Note } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConfirmationFailure } from '../../components/ConfirmationFailure';
 import { Footer } from '../../components/Footer';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -13,8 +14,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services/services';
 import { BrandPicker } from '../points/BrandPicker';
 import { useBrandSelection } from '../points/useBrandSelection';
-import { ConfirmationFailure } from './ConfirmationFailure';
-import { AttendeeHeading } from './ExitDetails';
+import { AttendeeHeading } from './AttendeeHeading';
 import { ExitResultCard } from './ExitResultCard';
 import { useExitResult } from './useExitResult';
 
@@ -78,7 +78,10 @@ export function ManualExitForm({ reservationId, preview }: ManualExitFormProps) 
       </ScrollContent>
       <Footer>
         {isOutdated && <Banner icon="refresh" message={t('exitScan.manual.outdated')} />}
-        <ConfirmationFailure error={confirmation.error} />
+        <ConfirmationFailure
+          error={confirmation.error}
+          unconfirmedMessage={t('exitScan.unconfirmed')}
+        />
         <Button
           icon={giftUnitCount > 0 ? 'gift' : 'exit'}
           label={giftUnitCount > 0 ? t('exitScan.issue') : t('exitScan.recordExit')}

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useServices } from '../../services/services';
-import { GiftChoiceSkeleton } from '../points/GiftChoice';
+import { GiftChoiceSkeleton } from '../points/GiftChoiceSkeleton';
 import { ManualExitForm } from './ManualExitForm';
 
 export function ManualExitScreen({ route }: ScreenProps<'ManualExit'>) {

@@ -7,7 +7,9 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
-import { ExitDetails } from './ExitDetails';
+import { BrandSummary } from '../points/BrandSummary';
+import { AttendeeHeading } from './AttendeeHeading';
+import { PendingReason } from './PendingReason';
 
 interface PendingRedemptionCardProps {
   exit: Schemas['StaffExit'];
@@ -27,7 +29,9 @@ export function PendingRedemptionCard({
 
   return (
     <Card className="gap-3">
-      <ExitDetails exit={exit} />
+      <AttendeeHeading attendee={exit} unitCount={exit.units} />
+      <BrandSummary brands={exit.brands} />
+      <PendingReason exit={exit} />
       {exit.name === null && <Note icon="userRemove" message={t('exitScan.gifts.deletedNote')} />}
       <View className="flex-row items-center gap-1.5">
         <Icon name="clock" size={16} color="secondary" />

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { CHECKED_IN_ATTENDEE } from '../../../test/attendeeSamples';
-import { SERVER_TIME, type FakeRoutes } from '../../../test/fakeNetwork';
+import { failRequest, SERVER_TIME, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, STAFF } from '../../../test/samples';
 import type { Schemas } from '../../api/types';
@@ -49,13 +50,9 @@ async function scanExitCode(routes: FakeRoutes) {
     'POST /exits/preview': { result: 'ready', exit: EXIT },
     ...routes,
   });
-  await screen.findByText("Scan the visitor's exit code");
+  await screen.findByText("Point the camera at the attendee's exit code");
   await act(async () => app.device.camera.detectCode('EXIT-TOKEN'));
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 const PENDING_ROUTES = {
@@ -96,9 +93,25 @@ test('ignores another code until the result is dismissed', async () => {
   expect(network.getRequests('POST /exits/preview')).toHaveLength(1);
 });
 
+test('plays the error haptic when a scan gets no response', async () => {
+  const { device } = await scanExitCode({ 'POST /exits/preview': failRequest });
+
+  await screen.findByText('No connection');
+
+  expect(device.haptics.playedFeedback).toEqual(['error']);
+});
+
+test('lets staff cancel a scan whose response is slow', async () => {
+  await scanExitCode({ 'POST /exits/preview': () => new Promise(() => {}) });
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText(/^Point the camera/)).toBeOnTheScreen();
+});
+
 test('repeats the idempotency key when Issue got no response', async () => {
   const { network } = await scanExitCode({
-    'POST /exits': () => Promise.reject(new Error('Connection reset')),
+    'POST /exits': failRequest,
   });
   await pressButton('Issue');
   await screen.findByText(/No answer yet/);
@@ -147,7 +160,7 @@ test('removes a redemption from the list after a successful retry', async () => 
   expect(await screen.findByText('Nothing is pending')).toBeOnTheScreen();
 });
 
-test('sends the brands that staff chose for a visitor without a phone', async () => {
+test('sends the brands that staff chose for an attendee without a phone', async () => {
   const exitRoute = 'POST /reservations/reservation-1/exits';
   const { network } = await openTab('Attendees', {
     'POST /fairs/fair-1/attendees/search': { items: [CHECKED_IN_ATTENDEE], nextCursor: null },

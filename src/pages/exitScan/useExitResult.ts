@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { invalidateByEvents } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { useServices } from '../../services/services';
-import { getResultTone, TONE_FEEDBACK } from './exitResults';
+import { getResultSignals } from './exitResults';
 
 /** Holds the result that staff are looking at, and plays the haptic of each new one. */
 export function useExitResult() {
@@ -11,7 +11,8 @@ export function useExitResult() {
 
   function showResult(newResult: Schemas['ExitResult']): void {
     setResult(newResult);
-    device.haptics.playFeedback(TONE_FEEDBACK[getResultTone(newResult)]);
+    const { haptic } = getResultSignals(newResult);
+    if (haptic) device.haptics.playFeedback(haptic);
     if (newResult.result !== 'ready') void invalidateByEvents(queryClient, ['exit.changed']);
   }
 

@@ -5,15 +5,17 @@ import { useExitResult } from './useExitResult';
 
 /** One scan, from the preview to its dismissal. Every Issue attempt of a scan sends the same key. */
 export function useExitScan() {
-  const { api } = useServices();
+  const { api, device } = useServices();
   const { result, showResult, clearResult } = useExitResult();
   const [scan, setScan] = useState<{ token: string; idempotencyKey: string }>();
   const preview = api.useMutation('post', '/exits/preview');
   const confirmation = api.useMutation('post', '/exits');
 
-  // A callback passed to `mutate` is dropped by `reset`, so a dismissed scan shows no late result.
+  // `reset` drops the callbacks passed to `mutate`, so a dismissed scan shows no late result.
+  const callbacks = { onSuccess: showResult, onError: () => device.haptics.playFeedback('error') };
+
   function requestPreview(token: string): void {
-    preview.mutate({ body: { token } }, { onSuccess: showResult });
+    preview.mutate({ body: { token } }, callbacks);
   }
 
   return {
@@ -31,7 +33,7 @@ export function useExitScan() {
       if (scan) requestPreview(scan.token);
     },
     confirmExit() {
-      if (scan) confirmation.mutate({ body: scan }, { onSuccess: showResult });
+      if (scan) confirmation.mutate({ body: scan }, callbacks);
     },
     dismissScan() {
       setScan(undefined);

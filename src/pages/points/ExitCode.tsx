@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
-import { QrCodeCard, QrCodeSkeleton } from '../../components/QrCodeCard';
-import { ErrorState } from '../../components/QueryView';
+import { RotatingQrCode } from '../../components/RotatingQrCode';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useTokenRefresh } from '../../hooks/useTokenRefresh';
 import { useUserName } from '../../hooks/useUser';
@@ -24,7 +22,7 @@ export function ExitCode({ state, request, onChangeGifts }: ExitCodeProps) {
   const { t } = useTranslation();
   const { api } = useServices();
   const userName = useUserName();
-  const { data, error, refetch } = api.useQuery(
+  const query = api.useQuery(
     'get',
     '/exit-requests/{exitRequestId}/token',
     { params: { path: { exitRequestId: request.id } } },
@@ -37,26 +35,18 @@ export function ExitCode({ state, request, onChangeGifts }: ExitCodeProps) {
   return (
     <ScrollContent>
       {brands.length === 0 && <ExitNotices state={state} />}
-      {data && (
-        <QrCodeCard
-          title={t('points.exit.codeTitle')}
-          subtitle={t('points.exit.codeSubtitle')}
-          qrToken={data}
-          refreshSeconds={REFRESH_SECONDS}
-          expiredMessage={t('points.exit.codeExpired')}
-        >
-          <Text variant="heading" className="text-center">
-            {userName}
-          </Text>
-          <BrandSummary brands={brands} />
-        </QrCodeCard>
-      )}
-      {!data && error && <ErrorState error={error} onRetry={refetch} />}
-      {!data && !error && (
-        <Skeleton>
-          <QrCodeSkeleton />
-        </Skeleton>
-      )}
+      <RotatingQrCode
+        query={query}
+        title={t('points.exit.codeTitle')}
+        subtitle={t('points.exit.codeSubtitle')}
+        refreshSeconds={REFRESH_SECONDS}
+        fallbackMessage={t('points.exit.codeFallback')}
+      >
+        <Text variant="heading" className="text-center">
+          {userName}
+        </Text>
+        <BrandSummary brands={brands} />
+      </RotatingQrCode>
       {brands.length > 0 && (
         <Button
           variant="surface"

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { ListRow, RowGroup } from '../../components/ListRow';
-import { ProgressRing } from '../../components/ProgressRing';
 import { getGiftProgress, POINTS_PER_GIFT } from '../../domain/points';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { GIFT_RING_SIZE, GiftRing } from './GiftProgress';
 
 const MAX_HINT_INTERVIEW_COUNT = 2;
 
@@ -21,23 +21,16 @@ export function ExitNotices({ state }: { state: Schemas['ExitState'] }) {
     <RowGroup>
       {giftUnitCount === 0 && (
         <ListRow
-          icon="gift"
-          tone="neutral"
+          leading={<IconTile icon="gift" tone="neutral" size={GIFT_RING_SIZE} />}
           title={t('points.exit.noGift')}
           subtitle={t('points.exit.noGiftDetail', { balance, points: POINTS_PER_GIFT })}
         />
       )}
       {hasHint && (
         <ListRow
-          leading={
-            <ProgressRing fraction={fraction} size={40}>
-              <Icon name="gift" size={16} color="primary" isFilled />
-            </ProgressRing>
-          }
-          title={t(giftUnitCount === 0 ? 'points.exit.hintFirst' : 'points.exit.hintNext', {
-            count: missingInterviewCount,
-          })}
-          subtitle={t('points.exit.hintAction')}
+          leading={<GiftRing fraction={fraction} />}
+          title={t(giftUnitCount === 0 ? 'points.exit.firstGiftHint' : 'points.exit.nextGiftHint')}
+          subtitle={t('points.exit.hintDetail', { count: missingInterviewCount })}
           onPress={() => navigation.navigate('BoothScanner')}
         />
       )}

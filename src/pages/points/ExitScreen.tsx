@@ -10,9 +10,10 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../i18n/useFormat';
 import { ExitCode } from './ExitCode';
 import { ExitOutcome } from './ExitOutcome';
-import { GiftChoice, GiftChoiceSkeleton } from './GiftChoice';
+import { GiftChoice } from './GiftChoice';
+import { GiftChoiceSkeleton } from './GiftChoiceSkeleton';
 import { usePointFairs } from './queries';
-import { useExitState } from './useExit';
+import { useExitState } from './useExitState';
 import { ZeroUnitRequest } from './ZeroUnitRequest';
 
 function ExitStep({ fairId, state }: { fairId: string; state: Schemas['ExitState'] }) {

@@ -3,35 +3,18 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Banner, FailureBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FeaturedCard } from '../../components/FeaturedCard';
 import { Footer } from '../../components/Footer';
 import { Icon } from '../../components/Icon';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SkeletonShape } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { POINTS_PER_GIFT } from '../../domain/points';
 import { useFormat } from '../../i18n/useFormat';
 import { BrandPicker } from './BrandPicker';
 import { ExitNotices } from './ExitNotices';
 import { useBrandSelection } from './useBrandSelection';
-import { useExitRequest } from './useExit';
-
-export function GiftChoiceSkeleton() {
-  return (
-    <>
-      <SkeletonShape className="h-28 rounded-card" />
-      {[0, 1].map((index) => (
-        <Card key={index} className="gap-2.5">
-          <SkeletonShape className="h-4 w-16 rounded-full" />
-          <SkeletonShape className="h-[54px] rounded-control" />
-          <SkeletonShape className="h-[54px] rounded-control" />
-        </Card>
-      ))}
-    </>
-  );
-}
+import { useExitRequest } from './useExitRequest';
 
 function EarnedUnits({ state: { balance, giftUnitCount } }: { state: Schemas['ExitState'] }) {
   const { t } = useTranslation();
@@ -90,7 +73,7 @@ export function GiftChoice({ fairId, state, onSaved }: GiftChoiceProps) {
   return (
     <>
       <ScrollContent>
-        {request?.status === 'outdated' && (
+        {request?.status === 'outdated' && request.brands.length > 0 && (
           <Banner icon="refresh" message={t('points.exit.outdated')} />
         )}
         {request?.redemption?.status === 'failed' && (

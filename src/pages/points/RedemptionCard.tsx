@@ -48,8 +48,8 @@ export function RedemptionCard({ redemption }: { redemption: Schemas['GiftRedemp
 
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center gap-2">
-        <Text variant="caption" color="secondary" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="caption" color="secondary" className="shrink">
           {formatFairLabel(fair, 'withYear')}
         </Text>
         <Badge {...STATUS_BADGES[status]} label={t(`points.gifts.status.${status}`)} />

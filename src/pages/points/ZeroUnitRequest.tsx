@@ -5,7 +5,7 @@ import { ErrorState } from '../../components/QueryView';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton } from '../../components/Skeleton';
 import { ExitNotices } from './ExitNotices';
-import { useExitRequest } from './useExit';
+import { useExitRequest } from './useExitRequest';
 
 interface ZeroUnitRequestProps {
   fairId: string;

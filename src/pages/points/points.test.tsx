@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { pressButton } from '../../../test/actions';
 import { createErrorResponse, SERVER_TIME, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, RESERVATION, SEEKER } from '../../../test/samples';
@@ -77,7 +78,7 @@ async function openPoints(balance: number, routes: FakeRoutes = {}) {
 async function openExit(balance: number, routes: FakeRoutes = {}) {
   const app = await openPoints(balance, routes);
   const name = balance >= 500 ? 'Choose gifts and leave' : 'Leave the fair';
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
   return app;
 }
 
@@ -113,7 +114,7 @@ test('leads to the unredeemed gifts of a past fair', async () => {
 test('copies a gift code', async () => {
   await openPoints(100, { 'GET /me/redemptions': { items: [REDEMPTION] } });
 
-  fireEvent.press(await screen.findByRole('button', { name: /Copy the Kiso Pay code/ }));
+  await pressButton(/Copy the Kiso Pay code/);
   await screen.findByText('Copied');
 
   expect(setStringAsync).toHaveBeenCalledWith('KISO-1234');
@@ -131,14 +132,14 @@ test('shows gift codes when the balance fails to load', async () => {
 test('hints at the two booths that would earn another gift', async () => {
   await openExit(800);
 
-  expect(await screen.findByText('2 more booths earn another gift')).toBeOnTheScreen();
+  expect(await screen.findByText('Scan 2 more booths to earn it')).toBeOnTheScreen();
 });
 
 test('gives no hint when three booths are missing', async () => {
   await openExit(700);
   await screen.findByText('You earned');
 
-  expect(screen.queryByText('Scan a booth before you leave')).toBeNull();
+  expect(screen.queryByText(/within reach/)).toBeNull();
 });
 
 test('requires a brand for every unit', async () => {
@@ -164,6 +165,15 @@ test('asks for a new choice when the selection is outdated', async () => {
   });
 
   expect(await screen.findByText(/have changed. Please choose again/)).toBeOnTheScreen();
+});
+
+test('does not ask to choose again after an exit code with zero units', async () => {
+  const request: Schemas['ExitRequest'] = { ...OPEN_REQUEST, brands: [], status: 'outdated' };
+  await openExit(500, { 'GET /fairs/fair-1/exit': buildExitState(500, request) });
+
+  await screen.findByText('You earned');
+
+  expect(screen.queryByText(/Please choose again/)).toBeNull();
 });
 
 test('announces the codes by polling while the socket is down', async () => {

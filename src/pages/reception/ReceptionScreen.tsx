@@ -11,7 +11,8 @@ import { ReceptionBanner } from './ReceptionBanner';
 import { ReceptionFairSwitcher } from './ReceptionFairSwitcher';
 import { ScanResultCard } from './ScanResultCard';
 import { ScanRow } from './ScanRow';
-import { getOwnAttendee, getScanState, SCAN_SIGNALS, type Scan } from './scans';
+import { getOwnAttendee, getScanState, type Scan } from './scans';
+import { SCAN_SIGNALS } from './scanSignals';
 import { useReceptionFair } from './useReceptionFair';
 import { useScans } from './useScans';
 

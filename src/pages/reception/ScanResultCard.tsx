@@ -1,14 +1,12 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { getJapanTime } from '../../i18n/japanTime';
-import { SCAN_RESULT_COLORS } from '../../theme/scanResultColors';
-import { PALETTES } from '../../theme/tokens';
-import { getOwnAttendee, getScanState, SCAN_SIGNALS, type Scan } from './scans';
+import { ResultHeading } from './ResultHeading';
+import { getOwnAttendee, getScanState, type Scan } from './scans';
+import { SCAN_SIGNALS } from './scanSignals';
 import { useScanText } from './useScanText';
 
 interface ScanResultCardProps {
@@ -18,7 +16,6 @@ interface ScanResultCardProps {
   onOpenDetails(): void;
 }
 
-/** The latest scan, large enough to read at arm's length. */
 export function ScanResultCard({
   scan,
   onRetry,
@@ -28,34 +25,20 @@ export function ScanResultCard({
   const { t } = useTranslation();
   const { title, message } = useScanText(scan);
   const state = getScanState(scan);
-  const { background, text: color } = SCAN_RESULT_COLORS[state];
+  const signals = SCAN_SIGNALS[state];
+  const { background, text: color } = signals.colors;
   const attendee = scan.outcome?.attendee;
   const ownAttendee = getOwnAttendee(scan);
-  const announcement = `${title} ${attendee?.name ?? ''}`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
-    <View className="gap-3 rounded-card p-[18px]" style={{ backgroundColor: background }}>
-      <View className="min-h-[44px] flex-row items-center gap-3">
-        {state === 'pending' ? (
-          <ActivityIndicator size="large" color={PALETTES.light.white} />
-        ) : (
-          <Icon name={SCAN_SIGNALS[state].icon} size={42} color={color} isFilled />
-        )}
-        <Text
-          role="heading"
-          variant={state === 'ok' ? 'display' : 'title'}
-          color={color}
-          className="flex-1"
-        >
-          {title}
-        </Text>
-        {state === 'ok' && (
-          <Text variant="label" color={color} isTabular>
-            {getJapanTime(attendee?.checkedInAt ?? scan.scannedAt)}
-          </Text>
-        )}
-      </View>
+    <View className="gap-3 rounded-card p-4" style={{ backgroundColor: background }}>
+      <ResultHeading
+        signals={signals}
+        title={title}
+        titleVariant={state === 'ok' ? 'display' : 'title'}
+        attendeeName={attendee?.name}
+        time={state === 'ok' ? getJapanTime(attendee?.checkedInAt ?? scan.scannedAt) : undefined}
+      />
       {attendee && (
         <View className="flex-row items-center gap-3">
           <View className="flex-1">

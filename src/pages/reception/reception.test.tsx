@@ -1,16 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { pressButton } from '../../../test/actions';
 import { CHECKED_IN_ATTENDEE, OK_OUTCOME, RESERVED_ATTENDEE } from '../../../test/attendeeSamples';
-import type { FakeRoutes, RecordedRequest } from '../../../test/fakeNetwork';
+import { failRequest, type FakeRoutes, type RecordedRequest } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, STAFF } from '../../../test/samples';
 import type { CameraPermission } from '../../device/camera';
 
 const SCAN_ROUTE = 'POST /fairs/fair-1/check-ins';
-
-function failRequest(): never {
-  throw new TypeError('Network request failed');
-}
 
 async function renderReception(routes: FakeRoutes = {}, permission: CameraPermission = 'granted') {
   const { device, network } = await renderApp({
@@ -101,7 +98,7 @@ describe('the camera', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderReception({}, 'blocked');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -167,7 +164,7 @@ describe('a result', () => {
     });
     await showCode();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Check in manually' }));
+    await pressButton('Check in manually');
 
     expect(await findResult('OK')).toBeOnTheScreen();
   });
@@ -201,7 +198,7 @@ describe('a bad connection', () => {
     await findResult('No connection');
 
     network.routes[SCAN_ROUTE] = OK_OUTCOME;
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
     await findResult('OK');
 
     expect(new Set(getScanIds()).size).toBe(1);
@@ -242,7 +239,7 @@ describe('the fair', () => {
       'POST /fairs/fair-2/check-ins': OK_OUTCOME,
     });
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Switch fair/ }));
+    await pressButton(/^Switch fair/);
     fireEvent.press(screen.getByText(/^Engineer fair/));
     await showCode();
     await findResult('OK');

@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import type { Schemas } from '../../api/types';
 import { useServices } from '../../services/services';
-import { getScanState, SCAN_SIGNALS, type Scan, type ScanRequest, type ScanSubject } from './scans';
+import { getScanState, type Scan, type ScanRequest, type ScanSubject } from './scans';
+import { SCAN_SIGNALS } from './scanSignals';
 import { useCheckInRequest } from './useCheckInRequest';
 
 const MAX_SCAN_COUNT = 30;
@@ -12,15 +13,17 @@ export function useScans(fairId: string) {
   const { device, serverClock } = useServices();
   const { mutateAsync: sendCheckIn } = useCheckInRequest();
   const [scans, setScans] = useState<Scan[]>([]);
-  const latestScanId = useRef<string>(undefined);
+  const latestScanIdRef = useRef<string>(undefined);
 
   function replaceScan(newScan: Scan): void {
-    setScans((oldScans) => oldScans.map((scan) => (scan.scanId === newScan.scanId ? newScan : scan)));
+    setScans((oldScans) =>
+      oldScans.map((scan) => (scan.scanId === newScan.scanId ? newScan : scan)),
+    );
   }
 
   async function sendScan({ scanId, fairId, subject }: ScanRequest): Promise<void> {
     const pendingScan: Scan = { scanId, fairId, subject, scannedAt: serverClock.now() };
-    latestScanId.current = scanId;
+    latestScanIdRef.current = scanId;
     setScans((oldScans) =>
       [pendingScan, ...oldScans.filter((scan) => scan.scanId !== scanId)].slice(0, MAX_SCAN_COUNT),
     );
@@ -30,9 +33,9 @@ export function useScans(fairId: string) {
       (error: unknown) => ({ ...pendingScan, error }),
     );
     replaceScan(settledScan);
-    // A late haptic would be taken for the result of the attendee who is now in front.
+    // Only the latest scan plays a haptic, because only its result is on the card.
     const { haptic } = SCAN_SIGNALS[getScanState(settledScan)];
-    if (haptic && latestScanId.current === scanId) device.haptics.playFeedback(haptic);
+    if (haptic && latestScanIdRef.current === scanId) device.haptics.playFeedback(haptic);
   }
 
   /** A subject whose earlier scan has no outcome keeps that `scanId`: the scan may have succeeded. */
