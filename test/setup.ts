@@ -1,5 +1,5 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, screen } from '@testing-library/react-native';
 import { findInaccessibleControls } from './accessibility';
 
 jest.mock('react-native-worklets', () =>
@@ -22,8 +22,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 configure({ asyncUtilTimeout: 15_000 });
 
 // Every test that renders also checks the controls of the screens on which it ends.
-afterEach(() => {
+afterEach(async () => {
   const inaccessibleControls = screen.isDetached ? [] : findInaccessibleControls();
-  cleanup();
+  await cleanupAsync();
   expect(inaccessibleControls).toEqual([]);
 });

@@ -27,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 export function CountBadge({ count }: { count: number }) {
   return (
     <View className="h-[18px] min-w-[18px] items-center justify-center rounded-full bg-counter px-1">
-      <Text variant="tab" color="white" isTabular>
+      <Text variant="tab" color="white" isTabular allowFontScaling={false}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

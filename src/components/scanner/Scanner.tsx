@@ -98,7 +98,9 @@ export function Scanner({
         )}
         {isGranted && (
           <>
-            <View className="min-h-[110px] flex-1 items-center px-8 pb-3">
+            <View
+              className={`flex-1 items-center overflow-hidden px-8 pb-3 ${isPaused ? 'min-h-0' : 'min-h-[110px]'}`}
+            >
               {/* The frame keeps its position whatever the height of the results below it. */}
               <View className="max-h-12 flex-1" />
               <View
@@ -114,8 +116,9 @@ export function Scanner({
             <ScrollView
               ref={resultsRef}
               className="grow-0"
+              style={{ marginBottom: bottomInset }}
               showsVerticalScrollIndicator={false}
-              contentContainerStyle={{ gap: 10, paddingHorizontal: 16, paddingBottom: bottomInset }}
+              contentContainerStyle={{ gap: 10, paddingHorizontal: 16 }}
             >
               {children}
             </ScrollView>
