@@ -17,7 +17,7 @@ CREATE TABLE profiles (
   updated_at timestamptz NOT NULL
 );
 
-CREATE INDEX profiles_name_kana_index ON profiles (name_kana);
+CREATE INDEX profiles_name_kana_index ON profiles (name_kana, user_id);
 
 -- Indexes the characters of search_key, which narrows a substring search without an extension.
 CREATE INDEX profiles_search_characters_index ON profiles

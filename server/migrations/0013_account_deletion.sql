@@ -8,7 +8,7 @@ DECLARE
   user_id uuid := to_jsonb(NEW) ->> TG_ARGV[0];
 BEGIN
   IF (SELECT deleted_at IS NOT NULL FROM users WHERE id = user_id FOR KEY SHARE) THEN
-    RAISE EXCEPTION 'Cannot insert into %: user % is deleted', TG_TABLE_NAME, user_id
+    RAISE EXCEPTION 'Cannot write to %: user % is deleted', TG_TABLE_NAME, user_id
       USING ERRCODE = 'MG001';
   END IF;
   RETURN NEW;
@@ -20,6 +20,9 @@ CREATE TRIGGER profiles_reject_deleted_user BEFORE INSERT ON profiles
 
 CREATE TRIGGER reservations_reject_deleted_user BEFORE INSERT ON reservations
   FOR EACH ROW EXECUTE FUNCTION reject_deleted_user('user_id');
+
+CREATE TRIGGER reactivations_reject_deleted_user BEFORE UPDATE OF status ON reservations
+  FOR EACH ROW WHEN (NEW.status = 'reserved') EXECUTE FUNCTION reject_deleted_user('user_id');
 
 CREATE TRIGGER saved_companies_reject_deleted_user BEFORE INSERT ON saved_companies
   FOR EACH ROW EXECUTE FUNCTION reject_deleted_user('user_id');

@@ -1,4 +1,4 @@
-interface ApiResponse {
+export interface ApiResponse {
   status: number;
   body: ReturnType<typeof JSON.parse>;
 }

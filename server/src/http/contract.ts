@@ -29,4 +29,4 @@ export function createListSchema<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item) });
 }
 
-export const FairParamsSchema = z.object({ fairId: z.uuid() });
+export const FairParamsSchema = z.object({ fairId: z.uuid().toLowerCase() });

@@ -151,6 +151,20 @@ test.for(
   expect(response.status).toBe(401);
 });
 
+test('answers 401 to a reservation that is reactivated during the deletion', async ({ server }) => {
+  const seeker = await createSeeker(server);
+  const fair = await createFair(server);
+  await createReservation(server, seeker, fair, { status: 'cancelled' });
+
+  const response = await sendDuringUpdate(
+    server,
+    `SELECT FROM reservations FOR UPDATE; ${UNCOMMITTED_DELETION}`,
+    () => seeker.api.put(`/fairs/${fair.id}/reservation`, { note: 'Is there a cloakroom?' }),
+  );
+
+  expect(response.status).toBe(401);
+});
+
 test('refuses a message that is sent during the deletion', async ({ server }) => {
   const { seeker, conversationId } = await createInterestChat(server);
   const client = await openSocket(server, seeker);

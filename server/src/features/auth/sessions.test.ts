@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { expect } from 'vitest';
 import { recordEvents } from '../../../test/eventRecorder.ts';
 import { createSeeker } from '../../../test/fixtures/users.ts';
@@ -39,4 +40,12 @@ test('keeps the session token out of the log', async ({ server }) => {
 
   expect(server.logLines.join()).toContain('"route":"/me"');
   expect(server.logLines.join()).not.toContain(seeker.token);
+});
+
+test('stores only the SHA-256 hash of a session token', async ({ server }) => {
+  const { token } = await createSeeker(server);
+
+  const { rows } = await server.pool.query('SELECT token_hash FROM sessions');
+
+  expect(rows).toEqual([{ token_hash: hash('sha256', token, 'buffer') }]);
 });

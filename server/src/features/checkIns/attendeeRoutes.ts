@@ -9,12 +9,8 @@ import {
 } from '../../http/contract.ts';
 import type { HttpApp } from '../../http/httpApp.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import {
-  countAttendees,
-  getAttendance,
-  listCheckInActions,
-  searchAttendees,
-} from './attendeeQueries.ts';
+import { countAttendees, getAttendance, listCheckInActions } from './attendeeQueries.ts';
+import { searchAttendees } from './attendeeSearch.ts';
 import {
   AttendeeCountsSchema,
   AttendeeDetailSchema,

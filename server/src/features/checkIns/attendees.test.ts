@@ -49,6 +49,12 @@ describe('the lookup', () => {
     for (const term of ['%', '_', '-']) expect(await findNames({ term }), term).toEqual([]);
   });
 
+  test("does not match a name's characters in another order", async ({ server }) => {
+    const { findNames } = await createLookup(server);
+
+    expect(await findNames({ term: '橋髙' })).toEqual([]);
+  });
+
   test('does not search other profile fields', async ({ server }) => {
     const { findNames } = await createLookup(server);
 

@@ -24,8 +24,8 @@ export async function issueCheckInToken(
   return issueQrToken(dependencies, 'check_in', reservationId);
 }
 
-/** Returns the result of an attempt that must write nothing, or undefined if it may check in. */
-function findEarlyResult(
+/** Returns why an attempt wrote nothing, or undefined if it could check in now. */
+function explainAttempt(
   { attendee, fair, hasScanSucceeded }: ScannedReservation,
   attempt: CheckInAttempt,
   now: Date,
@@ -40,34 +40,30 @@ function findEarlyResult(
   return undefined;
 }
 
-/**
- * Reads without a lock and writes only if the reservation is still `reserved`. An attempt that loses
- * to a concurrent scan, cancellation or closing runs again, and the checks then see that change.
- */
+/** Writes first, because most attempts succeed. Only the others need a read to find their result. */
 async function attemptCheckIn(
   dependencies: Dependencies,
   attempt: CheckInAttempt,
 ): Promise<CheckInOutcome> {
   const { pool, clock } = dependencies;
+  const now = clock.now();
+  const checkIn = attempt.isTokenExpired ? undefined : await commitCheckIn(pool, attempt, now);
+  if (checkIn) {
+    await dispatchCheckInUpdates(dependencies, checkIn.userId, attempt.fairId);
+    return { result: 'ok', attendee: checkIn.attendee };
+  }
+
   const reservation = await findScannedReservation(pool, attempt.reservationId, attempt.scanId);
   if (!reservation) {
     return { result: attempt.isTokenExpired ? 'code_expired' : 'no_reservation', attendee: null };
   }
+  const result = explainAttempt(reservation, attempt, now);
+  // An undo or a reactivation committed between the two statements.
+  if (!result) return attemptCheckIn(dependencies, attempt);
 
-  const now = clock.now();
-  const { attendee, userId, fair } = reservation;
-  const result = findEarlyResult(reservation, attempt, now);
-  if (result) {
-    const { format, date, venueName } = fair;
-    const otherFair = fair.id === attempt.fairId ? undefined : { format, date, venueName };
-    return { result, attendee, otherFair };
-  }
-
-  const isCommitted = await commitCheckIn(pool, attempt, now);
-  if (!isCommitted) return attemptCheckIn(dependencies, attempt);
-
-  await dispatchCheckInUpdates(dependencies, userId, fair.id);
-  return { result: 'ok', attendee: { ...attendee, status: 'checked_in', checkedInAt: now } };
+  const { id, format, date, venueName } = reservation.fair;
+  const otherFair = id === attempt.fairId ? undefined : { format, date, venueName };
+  return { result, attendee: reservation.attendee, otherFair };
 }
 
 export async function checkInByScan(

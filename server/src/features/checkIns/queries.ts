@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import { queryOptionalRow, queryRows, type Database, type Transaction } from '../../db/query.ts';
 
+import { getJapanDate } from '../../time/japanTime.ts';
 import { FAIR_SUMMARY_JSON, type FairSummary } from '../fairs/fairSummary.ts';
 import { CHECK_IN_POINTS } from '../points/ledger.ts';
 import type { Attendee, CheckInAction } from './schemas.ts';
@@ -10,7 +11,6 @@ export const ATTENDEE_COLUMNS = `reservations.id AS "reservationId", number, nam
 
 export interface ScannedReservation {
   attendee: Attendee;
-  userId: string;
   fair: FairSummary;
   hasScanSucceeded: boolean;
 }
@@ -36,8 +36,7 @@ export async function findScannedReservation(
 ): Promise<ScannedReservation | undefined> {
   const row = await queryOptionalRow<Attendee & Omit<ScannedReservation, 'attendee'>>(
     database,
-    `SELECT ${ATTENDEE_COLUMNS}, user_id AS "userId",
-       ${FAIR_SUMMARY_JSON} AS fair,
+    `SELECT ${ATTENDEE_COLUMNS}, ${FAIR_SUMMARY_JSON} AS fair,
        EXISTS (SELECT FROM check_in_actions WHERE reservation_id = $1 AND scan_id = $2)
          AS "hasScanSucceeded"
      FROM reservations JOIN profiles USING (user_id) JOIN fairs ON fairs.id = fair_id
@@ -45,8 +44,8 @@ export async function findScannedReservation(
     [reservationId, scanId],
   );
   if (!row) return undefined;
-  const { userId, fair, hasScanSucceeded, ...attendee } = row;
-  return { attendee, userId, fair, hasScanSucceeded };
+  const { fair, hasScanSucceeded, ...attendee } = row;
+  return { attendee, fair, hasScanSucceeded };
 }
 
 export interface CheckInRequest {
@@ -59,29 +58,38 @@ export interface CheckInRequest {
 
 /**
  * Checks in the reservation, records who did so and awards the points, all in one statement.
- * Returns false, and writes nothing, if the reservation is no longer `reserved` or the fair has ended.
+ * Returns undefined, and writes nothing, unless the reservation is `reserved` at the request's fair,
+ * that fair is active and `scanId` is new.
  */
 export async function commitCheckIn(
   pool: Pool,
-  { reservationId, action, scanId, staffId }: CheckInRequest,
+  { fairId, reservationId, action, scanId, staffId }: CheckInRequest,
   now: Date,
-): Promise<boolean> {
+): Promise<{ attendee: Attendee; userId: string } | undefined> {
   // FOR SHARE waits for a fair that is closing, whose expiration of points would miss this award.
-  const awardedRows = await queryRows(
+  const row = await queryOptionalRow<Attendee & { userId: string }>(
     pool,
     `WITH checked_in AS (
-       UPDATE reservations SET status = 'checked_in', checked_in_at = $5
-       WHERE id = $1 AND status = 'reserved' AND EXISTS (
-         SELECT FROM fairs WHERE id = fair_id AND status IN ('scheduled', 'open') FOR SHARE)
-       RETURNING id, user_id, fair_id
+       UPDATE reservations SET status = 'checked_in', checked_in_at = $6
+       FROM profiles
+       WHERE id = $1 AND fair_id = $2 AND status = 'reserved'
+         AND profiles.user_id = reservations.user_id
+         AND NOT EXISTS (SELECT FROM check_in_actions WHERE reservation_id = $1 AND scan_id = $4)
+         AND EXISTS (
+           SELECT FROM fairs WHERE id = $2 AND date = $7 AND status IN ('scheduled', 'open')
+           FOR SHARE)
+       RETURNING ${ATTENDEE_COLUMNS}, reservations.user_id AS "userId"
      ), recorded AS (
        INSERT INTO check_in_actions (reservation_id, action, scan_id, staff_id, created_at)
-       SELECT id, $2, $3, $4, $5 FROM checked_in
+       SELECT $1, $3, $4, $5, $6 FROM checked_in
      )
-     SELECT append_point_entry(user_id, fair_id, 'reserved_attendance', $6, id, $5) FROM checked_in`,
-    [reservationId, action, scanId, staffId, now, CHECK_IN_POINTS],
+     SELECT checked_in.*
+     FROM checked_in, append_point_entry("userId", $2, 'reserved_attendance', $8, $1, $6)`,
+    [reservationId, fairId, action, scanId, staffId, now, getJapanDate(now), CHECK_IN_POINTS],
   );
-  return awardedRows.length > 0;
+  if (!row) return undefined;
+  const { userId, ...attendee } = row;
+  return { attendee, userId };
 }
 
 export async function markCheckInUndone(

@@ -9,20 +9,22 @@ import {
   VISIBLE_SINCE,
 } from './visibility.ts';
 
-// $1 is the array of the region's prefectures.
+// $1 is the array of the region's prefectures. to_json of a row is faster than json_build_object,
+// which looks up the type of each argument for every row.
 const COMPANY_DETAIL_COLUMNS = `
-  json_build_object(
-    'id', companies.id, 'name', name, 'nameKana', name_kana, 'industry', industry,
-    'hqPrefecture', hq_prefecture, 'hqCity', hq_city, 'employees', employees, 'summary', summary,
-    'isLocal', hq_prefecture = ANY($1::text[]), 'foundedYear', founded_year,
-    'localSiteCount', local_site_count, 'localEmployeePercent', local_employee_percent,
-    'hasNoRelocation', has_no_relocation, 'hasReturnSupport', has_return_support,
-    'localTies', local_ties) AS company,
-  (SELECT coalesce(json_agg(json_build_object(
-     'id', id, 'title', title, 'jobType', job_type, 'prefecture', prefecture, 'location', location,
-     'salaryMin', salary_min, 'salaryMax', salary_max, 'requirements', requirements,
-     'updatedAt', updated_at) ORDER BY updated_at DESC, title, id), '[]')
-   FROM job_postings WHERE company_id = companies.id AND NOT is_withdrawn) AS "jobPostings"`;
+  (SELECT to_json(company) FROM (
+     SELECT companies.id, name, name_kana AS "nameKana", industry, hq_prefecture AS "hqPrefecture",
+       hq_city AS "hqCity", employees, summary, hq_prefecture = ANY($1::text[]) AS "isLocal",
+       founded_year AS "foundedYear", local_site_count AS "localSiteCount",
+       local_employee_percent AS "localEmployeePercent", has_no_relocation AS "hasNoRelocation",
+       has_return_support AS "hasReturnSupport", local_ties AS "localTies"
+   ) AS company) AS company,
+  (SELECT coalesce(json_agg(posting), '[]') FROM (
+     SELECT id, title, job_type AS "jobType", prefecture, location, salary_min AS "salaryMin",
+       salary_max AS "salaryMax", requirements, updated_at AS "updatedAt"
+     FROM job_postings WHERE company_id = companies.id AND NOT is_withdrawn
+     ORDER BY updated_at DESC, title, id
+   ) AS posting) AS "jobPostings"`;
 
 export async function listExhibits(
   { pool, clock, config }: Dependencies,
@@ -34,8 +36,7 @@ export async function listExhibits(
   return queryRows<Exhibit>(
     pool,
     `SELECT exhibits.id, booth_no AS "boothNo",
-       to_json(${VISIBLE_SINCE})
-         AS "publishedAt",
+       to_json(${VISIBLE_SINCE}) AS "publishedAt",
        exhibits.id IN (SELECT exhibit_id FROM interviews WHERE user_id = $2) AS "isMet",
        ${COMPANY_DETAIL_COLUMNS}
      FROM exhibits

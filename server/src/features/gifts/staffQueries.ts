@@ -62,10 +62,12 @@ export async function countPendingRedemptions(database: Database): Promise<numbe
 export function getGiftTotals(database: Database, fairId: string): Promise<GiftTotals> {
   return queryRow<GiftTotals>(
     database,
-    `WITH totals AS (
-       SELECT brand_id, count(*) AS issued_count
-       FROM gift_redemptions, unnest(brands) AS unit (brand_id)
-       WHERE fair_id = $1 AND status = 'issued' GROUP BY brand_id
+    `WITH selections AS (
+       SELECT brands, count(*) AS redemption_count FROM gift_redemptions
+       WHERE fair_id = $1 AND status = 'issued' GROUP BY brands
+     ), totals AS (
+       SELECT brand_id, sum(redemption_count) AS issued_count
+       FROM selections, unnest(brands) AS unit (brand_id) GROUP BY brand_id
      )
      SELECT
        (SELECT count(*)::int FROM exit_requests
