@@ -22,8 +22,6 @@ CREATE TABLE exit_requests (
   CHECK ((confirmed_at IS NULL) = (confirmed_by IS NULL))
 );
 CREATE INDEX exit_requests_fair_id_user_id_index ON exit_requests (fair_id, user_id);
-CREATE INDEX exit_requests_confirmed_index ON exit_requests (fair_id, user_id)
-  WHERE confirmed_at IS NOT NULL;
 CREATE UNIQUE INDEX exit_requests_unconfirmed_index ON exit_requests (fair_id, user_id)
   WHERE confirmed_at IS NULL;
 
@@ -45,7 +43,7 @@ CREATE TABLE gift_redemptions (
   issued_at timestamptz
 );
 CREATE INDEX gift_redemptions_user_id_index ON gift_redemptions (user_id);
-CREATE INDEX gift_redemptions_fair_id_index ON gift_redemptions (fair_id, status, brands);
+CREATE INDEX gift_redemptions_fair_id_index ON gift_redemptions (fair_id);
 CREATE INDEX gift_redemptions_pending_index ON gift_redemptions (created_at, id)
   WHERE status = 'pending';
 

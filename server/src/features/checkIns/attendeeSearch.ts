@@ -14,17 +14,21 @@ const FILTER_CONDITIONS = {
   with_question: "note <> ''",
 };
 
-// $1 is the fair's id, $4 the search key and $5 the start of a reservation number. Each condition
-// has an index. Addresses and numbers are ASCII, so chr(127) ends the range of a prefix. Sorting
-// here lets the join with the reservations stop after one page.
+// $1 is the fair's id, $4 the search key and $5 the start of a reservation number. Each of the three
+// lookups has an index. Addresses and numbers are ASCII, so chr(127) ends the range of a prefix.
+// Sorting here lets the join with the reservations stop after one page.
 const MATCHING_PROFILES = `(
-  SELECT user_id, name, name_kana FROM profiles
-  WHERE (string_to_array(search_key, NULL) @> string_to_array($4, NULL)
-         AND strpos(search_key, $4) > 0)
-    OR user_id = ANY(ARRAY(
-      SELECT id FROM users WHERE email BETWEEN $4 AND $4 || chr(127)
-      UNION ALL
-      SELECT user_id FROM reservations WHERE fair_id = $1 AND number BETWEEN $5 AND $5 || chr(127)))
+  SELECT DISTINCT ON (name_kana, user_id) user_id, name, name_kana FROM (
+    SELECT user_id, name, name_kana FROM profiles
+    WHERE string_to_array(search_key, NULL) @> string_to_array($4, NULL)
+      AND strpos(search_key, $4) > 0
+    UNION ALL
+    SELECT user_id, name, name_kana FROM profiles JOIN users ON users.id = user_id
+    WHERE email BETWEEN $4 AND $4 || chr(127)
+    UNION ALL
+    SELECT user_id, name, name_kana FROM profiles JOIN reservations USING (user_id)
+    WHERE fair_id = $1 AND number BETWEEN $5 AND $5 || chr(127)
+  ) AS matches
   ORDER BY name_kana, user_id
 ) AS profiles`;
 

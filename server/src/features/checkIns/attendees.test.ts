@@ -55,6 +55,18 @@ describe('the lookup', () => {
     expect(await findNames({ term: '橋髙' })).toEqual([]);
   });
 
+  test('lists an attendee once when the name and the address both match', async ({ server }) => {
+    const { fair, findNames } = await createLookup(server);
+    const seeker = await createSeeker(
+      server,
+      { name: 'Yui Kondo' },
+      { email: 'kondo@example.test' },
+    );
+    await createReservation(server, seeker, fair);
+
+    expect(await findNames({ term: 'kondo' })).toEqual(['Yui Kondo']);
+  });
+
   test('does not search other profile fields', async ({ server }) => {
     const { findNames } = await createLookup(server);
 
