@@ -9,7 +9,7 @@ export const en = {
   checkInPoints: '{{points}} points when you check in',
   interviewPoints: '{{points}} more for each company you meet',
   notYet: "You're reserved. This code can be used at reception on {{date}}.",
-  offline: "You're offline. A connection is needed for a new code.",
+  offline: 'A connection is needed for a new code.',
   codeFallback: 'Reception can check you in with your reservation number, {{number}}.',
   checkedIn: {
     title: 'Checked in',
@@ -46,7 +46,7 @@ export const ja: Translation<typeof en> = {
   checkInPoints: '受付で{{points}}pt',
   interviewPoints: '1社と面談するごとに{{points}}pt',
   notYet: 'ご予約済みです。このコードは{{date}}に受付でご利用いただけます。',
-  offline: 'オフラインです。コードの更新には通信が必要です。',
+  offline: 'コードの更新には通信が必要です。',
   codeFallback: '受付で予約番号 {{number}} をお伝えください。',
   checkedIn: {
     title: '受付完了',

@@ -29,11 +29,11 @@ export function BoothCodeCard({ exhibit }: { exhibit: Schemas['CompanyExhibit'] 
       fallbackMessage={t('boothCode.codeFallback')}
     >
       <View accessible className="items-center gap-0.5">
-        <Text variant="captionBold" color="secondary">
-          {t('boothCode.booth', { boothNo: exhibit.boothNo })}
-        </Text>
         <Text variant="heading" className="text-center">
           {companyName}
+        </Text>
+        <Text variant="captionBold" color="secondary">
+          {t('boothCode.booth', { boothNo: exhibit.boothNo })}
         </Text>
       </View>
     </RotatingQrCode>

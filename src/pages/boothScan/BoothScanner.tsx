@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Schemas } from '../../api/types';
@@ -32,7 +31,6 @@ interface BoothScannerProps {
 export function BoothScanner({ onUnlock }: BoothScannerProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const scan = useBoothScan(onUnlock);
   const { consent, refusal, error, isPending } = scan;
@@ -61,8 +59,7 @@ export function BoothScanner({ onUnlock }: BoothScannerProps) {
       >
         {renderStatus()}
       </Scanner>
-      {/* A sheet renders above every screen, so it would cover the profile form. */}
-      {consent && isFocused && (
+      {consent && (
         <ConsentSheet
           consent={consent}
           isSending={isPending}

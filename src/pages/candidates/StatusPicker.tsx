@@ -37,6 +37,7 @@ export function StatusPicker({ candidate }: { candidate: Schemas['Candidate'] })
         return (
           <Touchable
             key={status}
+            isStretched
             role="radio"
             aria-checked={isSelected}
             onPress={() => mutation.mutate({ params: { path: { interviewId } }, body: { status } })}

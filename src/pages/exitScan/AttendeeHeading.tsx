@@ -16,7 +16,7 @@ export function AttendeeHeading({ attendee, unitCount }: AttendeeHeadingProps) {
   const { name, nameKana, reservationNumber, fair } = attendee;
 
   return (
-    <View aria-live="polite" className="gap-0.5">
+    <View className="gap-0.5">
       <Text variant="heading">{name ?? t('exitScan.deletedAccount')}</Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="caption" className="shrink">

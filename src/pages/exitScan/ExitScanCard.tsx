@@ -4,6 +4,7 @@ import { getFailureCode } from '../../api/errors';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmationFailure } from '../../components/ConfirmationFailure';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { BrandSummary } from '../points/BrandSummary';
 import { SCAN_SIGNALS } from '../reception/scanSignals';
@@ -17,6 +18,7 @@ export function ExitScanCard({ scan }: { scan: ReturnType<typeof useExitScan> })
   const { t } = useTranslation();
   const getFailureMessage = useFailureMessage();
   const { result, previewError } = scan;
+  useAnnouncement(result?.result === 'ready' ? (result.exit.name ?? undefined) : undefined);
   const cancelButton = (
     <Button
       variant="secondary"
@@ -38,7 +40,7 @@ export function ExitScanCard({ scan }: { scan: ReturnType<typeof useExitScan> })
   if (result?.result === 'ready') {
     const hasGifts = result.exit.units > 0;
     return (
-      <Card className="gap-3">
+      <Card aria-live="polite" className="gap-3">
         <AttendeeHeading attendee={result.exit} unitCount={result.exit.units} />
         <BrandSummary brands={result.exit.brands} />
         <ConfirmationFailure

@@ -93,6 +93,18 @@ test('ignores another code until the result is dismissed', async () => {
   expect(network.getRequests('POST /exits/preview')).toHaveLength(1);
 });
 
+test('accepts a code that came into view before the dismissal', async () => {
+  const { device, network } = await scanExitCode({});
+  await screen.findByRole('button', { name: 'Issue' });
+  await act(async () => device.camera.detectCode('OTHER-TOKEN'));
+
+  await pressButton('Cancel');
+  await act(async () => device.camera.detectCode('OTHER-TOKEN'));
+
+  await screen.findByRole('button', { name: 'Issue' });
+  expect(network.getRequests('POST /exits/preview')[1]?.body).toEqual({ token: 'OTHER-TOKEN' });
+});
+
 test('plays the error haptic when a scan gets no response', async () => {
   const { device } = await scanExitCode({ 'POST /exits/preview': failRequest });
 

@@ -20,6 +20,7 @@ function BrandOption({ name, isSelected, onPress }: BrandOptionProps) {
   const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   return (
     <Touchable
+      isStretched
       role="radio"
       aria-label={name}
       aria-checked={isSelected}
