@@ -31,7 +31,7 @@ export const ja: Translation<typeof en> = {
   emailRequired: 'メールアドレスを入力してください。',
   emailInvalid: 'メールアドレスの形式が正しくありません。',
   sendCode: '認証コードを送る',
-  privacyNote: 'プロフィールが企業に届くのは、ブースでスキャンして同意したときだけです。',
+  privacyNote: 'プロフィールは、ブースコードを読み取って同意した企業にだけ届きます。',
   code: {
     title: 'メールをご確認ください',
     message: '{{email}} に6桁のコードを送りました。有効期限は10分です。',

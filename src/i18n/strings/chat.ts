@@ -124,8 +124,8 @@ export const ja: Translation<typeof en> = {
     emptyTitle: 'トークはまだありません',
     emptyMessage: {
       seeker:
-        '企業ページの「もっと話を聞きたい」を押すか、会場でブースのコードを読み取ると始められます。',
-      recruiter: '来場者からメッセージが届くか、ブースのコードが読み取られると表示されます。',
+        '企業ページの「もっと話を聞きたい」を押すか、会場でブースコードを読み取ると始められます。',
+      recruiter: '来場者からメッセージが届くか、ブースコードが読み取られると表示されます。',
     },
     browseExhibitors: '出展企業を見る',
     allAnsweredTitle: 'すべて返信済みです',
@@ -134,9 +134,9 @@ export const ja: Translation<typeof en> = {
   intro: {
     seekerTitle: 'プロフィールは企業に伝わりません',
     seekerMessage:
-      'あなたは「候補者 {{alias}}」と表示されます。氏名とプロフィールは、ブースのコードを読み取ったときにだけ{{companyName}}へ送られます。',
+      'あなたは「候補者 {{alias}}」と表示されます。氏名とプロフィールは、ブースコードを読み取ったときにだけ{{companyName}}へ送られます。',
     recruiterTitle: '匿名でのお問い合わせです',
-    recruiterMessage: 'ブースのコードが読み取られると、氏名とプロフィールが表示されます。',
+    recruiterMessage: 'ブースコードが読み取られると、氏名とプロフィールが表示されます。',
     suggestionsTitle: '書き出しの例',
     suggestions: {
       interest: {

@@ -14,7 +14,6 @@ export const en = {
   jobCount_one: '{{count}} job',
   jobCount_other: '{{count}} jobs',
   noJobs: 'No job postings yet',
-  fairCancelled: 'This fair has been cancelled.',
   filters: {
     title: 'Filters',
     isSaved: 'Saved',
@@ -116,6 +115,7 @@ export const en = {
     purpose: 'What do you want to ask?',
     placeholder: 'Overtime, training, the team I would join…',
     privacy: 'Only you can see this.',
+    loadFailed: "It didn't load. Tap to try again.",
     save: 'Save note',
   },
   visits: {
@@ -142,7 +142,6 @@ export const ja: Translation<typeof en> = {
   jobCount_one: '求人{{count}}件',
   jobCount_other: '求人{{count}}件',
   noJobs: '求人は準備中です',
-  fairCancelled: 'このフェアは中止になりました。',
   filters: {
     title: '絞り込み',
     isSaved: '保存済み',
@@ -226,7 +225,7 @@ export const ja: Translation<typeof en> = {
     postingCount_one: '求人 {{count}}件',
     postingCount_other: '求人 {{count}}件',
     updated: '{{date}}更新',
-    noPostingsHint: '募集状況はチャットやブースでお尋ねください。',
+    noPostingsHint: '募集状況はトークやブースでお尋ねください。',
     unavailableTitle: '表示できません',
     unavailableMessage: 'この企業の情報は、現在公開されていません。',
     goBack: '前の画面に戻る',
@@ -244,6 +243,7 @@ export const ja: Translation<typeof en> = {
     purpose: '聞きたいことを残せます',
     placeholder: '残業時間、研修、配属先の雰囲気など',
     privacy: 'あなただけに表示されます。',
+    loadFailed: '読み込めませんでした。タップして再試行',
     save: 'メモを保存',
   },
   visits: {

@@ -31,8 +31,6 @@ export const en = {
     action: 'See the next fairs',
   },
   exhibitors: {
-    count_one: '{{count}} company',
-    count_other: '{{count}} companies',
     from: 'List opens {{date}}',
     soon: 'None published yet',
   },
@@ -116,8 +114,6 @@ export const ja: Translation<typeof en> = {
     action: '今後のフェアを見る',
   },
   exhibitors: {
-    count_one: '{{count}}社',
-    count_other: '{{count}}社',
     from: '{{date}}から順次公開',
     soon: 'まだ公開されていません',
   },

@@ -51,7 +51,7 @@ export const ja: Translation<typeof en> = {
   nearest: '直近',
   planVisit: '訪問するブースを選ぶ',
   openFairHint: 'フェアの詳細を開きます',
-  emptyTitle: '開催予定のフェアはまだありません。',
+  emptyTitle: '開催予定のフェアはありません',
   emptyMessage: '開催が決まり次第、こちらに表示されます。',
   points: {
     balance: '{{points}} pt',

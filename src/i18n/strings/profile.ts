@@ -4,12 +4,12 @@ export const en = {
   setup: {
     title: 'Your profile',
     subtitle: 'Write it once, use it at every booth',
-    privacyNote: 'Companies see your profile only when you scan their booth and agree.',
     submit: 'Save and continue',
   },
   edit: {
     title: 'Edit profile',
-    privacyNote: 'Changes apply to booths you scan from now on. Profiles already sent stay as they are.',
+    privacyNote:
+      'Changes apply to booths you scan from now on. Profiles already sent stay as they are.',
     saved: 'Profile saved',
   },
   offline: "You're offline. Saving needs a connection.",
@@ -76,7 +76,6 @@ export const ja: Translation<typeof en> = {
   setup: {
     title: 'プロフィール登録',
     subtitle: '一度の入力で、どのブースでも',
-    privacyNote: 'プロフィールは、ブースのコードを読み取って同意した企業にだけ届きます。',
     submit: '登録して始める',
   },
   edit: {

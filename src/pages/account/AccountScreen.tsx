@@ -37,7 +37,7 @@ export function AccountScreen() {
             />
             <ListRow
               icon="block"
-              title={t('account.blockedCompanies')}
+              title={t('chat.blockedCompanies.title')}
               onPress={() => navigation.navigate('BlockedCompanies')}
             />
           </RowGroup>
@@ -47,7 +47,7 @@ export function AccountScreen() {
         <RowGroup>
           <ListRow
             icon="bell"
-            title={t('account.notificationSettings')}
+            title={t('notifications.settings.title')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
           <ListRow

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { pressButton } from '../../../test/actions';
 import { createErrorResponse } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { RECRUITER, SEEKER, STAFF } from '../../../test/samples';
@@ -11,11 +12,6 @@ const ORGANIZER = {
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
 };
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openAccount(user, routes) {
   const app = await renderApp({ user, routes: { 'GET /organizer': ORGANIZER, ...routes } });

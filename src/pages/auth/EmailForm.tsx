@@ -26,6 +26,7 @@ export function EmailForm() {
         .matches(new RegExp(CONSTRAINTS.CodeRequest.email.pattern), t('auth.emailInvalid')),
     }),
     onSubmit(values) {
+      if (codeRequest.isPending) return;
       const email = normalizeEmail(values.email);
       codeRequest.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) });
     },

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enterText, pressButton } from '../../../test/actions';
 import { createErrorResponse } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { STAFF } from '../../../test/samples';
@@ -6,12 +7,8 @@ import { STAFF } from '../../../test/samples';
 const CODE_REQUEST_ROUTE = { 'POST /auth/code/request': { email: STAFF.email } };
 
 async function submitEmail(email) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Send me a sign-in code' }));
-}
-
-async function enterCode(code) {
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
+  await enterText('E-mail address', email);
+  await pressButton('Send me a sign-in code');
 }
 
 test('shows an error beside a malformed address', async () => {
@@ -36,7 +33,7 @@ test('says that a refused code is invalid or expired', async () => {
   await renderApp({ routes: { ...CODE_REQUEST_ROUTE, 'POST /auth/code/verify': refusal } });
   await submitEmail(STAFF.email);
 
-  await enterCode('123456');
+  await enterText('Sign-in code', '123456');
 
   expect(await screen.findByText(/invalid or expired/)).toBeOnTheScreen();
 });
@@ -46,7 +43,21 @@ test("opens the role's tabs after the sixth digit of a valid code", async () => 
   await renderApp({ routes: { ...CODE_REQUEST_ROUTE, 'POST /auth/code/verify': signIn } });
   await submitEmail(STAFF.email);
 
-  await enterCode('123 456');
+  await enterText('Sign-in code', '123 456');
 
   expect(await screen.findByRole('tab', { name: 'Reception' })).toBeOnTheScreen();
+});
+
+test("ignores the keyboard's send key while a code request is pending", async () => {
+  let respond;
+  const response = new Promise((resolve) => (respond = resolve));
+  const { network } = await renderApp({ routes: { 'POST /auth/code/request': () => response } });
+  await submitEmail(STAFF.email);
+  await screen.findByRole('button', { name: 'Send me a sign-in code', busy: true });
+
+  await act(async () => fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing'));
+  await act(async () => respond({ email: STAFF.email }));
+
+  await screen.findByText('Check your e-mail');
+  expect(network.getRequests('POST /auth/code/request')).toHaveLength(1);
 });

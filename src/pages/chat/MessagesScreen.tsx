@@ -97,11 +97,13 @@ export function MessagesScreen() {
         <View className="px-5 pb-2">
           <ChipRow>
             <Chip
+              role="radio"
               label={t('chat.list.all')}
               isSelected={filter === 'all'}
               onPress={() => setFilter('all')}
             />
             <Chip
+              role="radio"
               label={`${t('chat.list.needsReply')} ${needsReplyCount || ''}`.trim()}
               isSelected={filter === 'needs_reply'}
               onPress={() => setFilter('needs_reply')}

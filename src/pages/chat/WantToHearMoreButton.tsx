@@ -22,7 +22,8 @@ export function WantToHearMoreButton({ companyId }: { companyId: string }) {
   });
 
   function openChat({ id }: { id: string }): void {
-    navigation.navigate('Chat', { conversationId: id });
+    // `pop` returns to the chat from which this company was opened, instead of stacking a copy.
+    navigation.navigate('Chat', { conversationId: id }, { pop: true });
   }
 
   function openConversation(): void {

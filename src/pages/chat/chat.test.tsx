@@ -1,19 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { enterText, pressButton } from '../../../test/actions';
 import { CONVERSATION, createMessage } from '../../../test/chatSamples';
-import { createErrorResponse, SERVER_TIME } from '../../../test/fakeNetwork';
+import { buildExhibit } from '../../../test/exhibitSamples';
+import { createErrorResponse, failRequest, SERVER_TIME } from '../../../test/fakeNetwork';
 import { createFakeSockets } from '../../../test/fakeSockets';
 import { renderApp } from '../../../test/renderApp';
-import { RECRUITER, SEEKER } from '../../../test/samples';
+import { FAIR, RECRUITER, SEEKER } from '../../../test/samples';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const PATH = `/conversations/${CONVERSATION.id}`;
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openMessages({ user = SEEKER, conversation = CONVERSATION, routes = {} } = {}) {
   const sockets = createFakeSockets();
@@ -40,13 +37,9 @@ async function openChat(options) {
   return app;
 }
 
-function typeMessage(text) {
-  fireEvent.changeText(screen.getByLabelText('Write a message'), text);
-}
-
 async function sendRefusedMessage() {
   const app = await openChat();
-  typeMessage('Hello');
+  await enterText('Write a message', 'Hello');
   await pressButton('Send');
   const [{ clientId }] = app.socket.sentEvents;
   await app.receiveEvent({ type: 'message.refused', clientId, code: 'conversation_locked' });
@@ -75,7 +68,7 @@ describe('Messages', () => {
     await openMessages({ user: RECRUITER, routes: { 'GET /conversations': listConversations } });
     await screen.findByText('Candidate 7K4-M92');
 
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Needs reply' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'Needs reply' }));
 
     expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
   });
@@ -117,7 +110,7 @@ describe('Chat', () => {
   ])('counts %i emoji as %s', async (count, counter, disabled) => {
     await openChat();
 
-    typeMessage('😀'.repeat(count));
+    await enterText('Write a message', '😀'.repeat(count));
 
     expect(screen.getByText(counter)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send', disabled })).toBeOnTheScreen();
@@ -125,7 +118,7 @@ describe('Chat', () => {
 
   test('keeps a draft after leaving', async () => {
     await openChat();
-    typeMessage('Half a thought');
+    await enterText('Write a message', 'Half a thought');
 
     await pressButton('Back');
     await pressButton(/Draft: Half a thought/);
@@ -136,7 +129,7 @@ describe('Chat', () => {
   test('keeps the text when the phone cannot store the message', async () => {
     const { device } = await openChat();
     device.outboxStore.saveMessage = () => Promise.reject(new Error('The disk is full'));
-    typeMessage('Hello');
+    await enterText('Write a message', 'Hello');
 
     await pressButton('Send');
 
@@ -174,7 +167,7 @@ describe('Chat', () => {
     await openChat({ user: RECRUITER, routes });
     await pressButton('More options');
     await pressButton('Report to the organizer');
-    fireEvent.changeText(screen.getByLabelText('What happened?'), 'Spam');
+    await enterText('What happened?', 'Spam');
 
     await pressButton('Send report');
 
@@ -203,4 +196,26 @@ test('Blocked companies drops a company once it is unblocked', async () => {
   await pressButton('Unblock');
 
   expect(await screen.findByText('No blocked companies')).toBeOnTheScreen();
+});
+
+test("View company shows a company offline from a later fair's cached list", async () => {
+  const laterFair = { ...FAIR, id: 'fair-2', date: '2027-02-06', isCurrent: false };
+  const exhibit = buildExhibit('A-1', { company: { id: CONVERSATION.companyId } });
+  const { services } = await openChat({
+    routes: {
+      'GET /fairs': { items: [FAIR, laterFair] },
+      'GET /fairs/fair-2/exhibits': { items: [exhibit] },
+      [`GET /companies/${CONVERSATION.companyId}`]: failRequest,
+    },
+  });
+  await services.queryClient.prefetchQuery(
+    services.api.queryOptions('get', '/fairs/{fairId}/exhibits', {
+      params: { path: { fairId: laterFair.id } },
+    }),
+  );
+
+  await pressButton('More options');
+  await pressButton('View company');
+
+  expect(await screen.findByText('Local roots')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { CONVERSATION, createMessage } from '../../../test/chatSamples';
 import { renderApp } from '../../../test/renderApp';
 import { PROFILE, SEEKER } from '../../../test/samples';
@@ -10,11 +11,6 @@ import { createSentryOptions } from '../../device/sentryOptions';
 const CRASH_TITLE = 'Something went wrong';
 const MESSAGE_BODY = 'Could I see the plant?\n    at Ichinomiya (Friday:10:30)';
 const MESSAGE = createMessage(1, { body: MESSAGE_BODY });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 beforeEach(() => {
   // React logs every error that a boundary catches.

@@ -5,7 +5,8 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { selectFair, useFairs } from '../../hooks/useFairs';
+import { selectFair } from '../../hooks/useFairs';
+import { useUpcomingFairs } from '../fairs/useUpcomingFairs';
 import { FairExhibitors } from './FairExhibitors';
 import { NO_FILTERS } from './filters';
 import { ExhibitorListSkeleton } from './Skeletons';
@@ -31,7 +32,7 @@ function useSelection(params: ExhibitorsParams | undefined) {
 
 export function ExhibitorsScreen({ route }: { route: { params?: ExhibitorsParams } }) {
   const { t } = useTranslation();
-  const fairsQuery = useFairs();
+  const fairsQuery = useUpcomingFairs();
   const { fairId, setFairId, filters, setFilters } = useSelection(route.params);
   const fairs = fairsQuery.data ?? [];
   const fair = selectFair(fairs, fairId);

@@ -81,7 +81,7 @@ export function FairExhibitors({
     <Screen header={header}>
       {fair.status === 'cancelled' && (
         <View className="px-5 pb-3">
-          <Banner tone="danger" icon="calendarRemove" message={t('exhibitors.fairCancelled')} />
+          <Banner tone="danger" icon="calendarRemove" message={t('fairs.banner.cancelled')} />
         </View>
       )}
       <QueryView query={exhibits} skeleton={<ExhibitorListSkeleton />}>

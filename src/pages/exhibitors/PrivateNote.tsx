@@ -7,13 +7,35 @@ import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Icon } from '../../components/Icon';
 import { ListRow, RowGroup } from '../../components/ListRow';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
 import { MAX_NOTE_LENGTH, type NoteEditor } from './useNoteEditor';
+import { useSavedCompanies } from './useSavedCompanies';
 
 export function NoteCard({ editor }: { editor: NoteEditor }) {
   const { t } = useTranslation();
   const { note, draft } = editor;
+  const savedCompanies = useSavedCompanies();
 
+  // An editor that opened without the stored note would overwrite it.
+  if (!savedCompanies.data) {
+    return savedCompanies.error ? (
+      <RowGroup>
+        <ListRow
+          icon="note"
+          tone="neutral"
+          title={t('exhibitors.note.title')}
+          subtitle={t('exhibitors.note.loadFailed')}
+          trailing={<Icon name="refresh" color="secondary" />}
+          onPress={savedCompanies.refetch}
+        />
+      </RowGroup>
+    ) : (
+      <Skeleton>
+        <SkeletonRows count={1} />
+      </Skeleton>
+    );
+  }
   if (draft === undefined) {
     return (
       <RowGroup>

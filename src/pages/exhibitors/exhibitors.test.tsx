@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { enterText, pressButton } from '../../../test/actions';
 import { buildExhibit } from '../../../test/exhibitSamples';
 import { createErrorResponse } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
@@ -45,10 +46,6 @@ async function openExhibitors({ fair, exhibits = [KISOGAWA, NAGARA], saved = [],
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openCompany(options) {
   const app = await openExhibitors(options);
   fireEvent.press(await screen.findByText('Manufacturing · 320 people'));
@@ -58,7 +55,7 @@ async function openCompany(options) {
 
 async function typeNote(text) {
   await pressButton(/Add a private note/);
-  fireEvent.changeText(screen.getByLabelText('Your private note'), text);
+  await enterText('Your private note', text);
 }
 
 function findHeart() {
@@ -94,7 +91,7 @@ test('tells that none is published yet from the first day of the window', async 
 
 test('offers all companies when nothing matches the search', async () => {
   await openExhibitors();
-  fireEvent.changeText(await screen.findByLabelText('Search by name'), 'xyz');
+  await enterText('Search by name', 'xyz');
   await screen.findByText('Nothing matches');
 
   await pressButton('Show all companies');
@@ -207,4 +204,38 @@ test('replaces the open detail of a company that is withdrawn', async () => {
   await act(() => invalidateByEvents(services.queryClient, ['exhibits.changed']));
 
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
+
+describe('while the saved companies fail to load', () => {
+  const routes = {
+    'GET /me/saved-companies': createErrorResponse(500, 'internal_error'),
+    [SAVE_ROUTE]: null,
+  };
+
+  test('shows the stored note after a retry', async () => {
+    const { network } = await openCompany({ routes });
+    await screen.findByText(/It didn't load/);
+    network.routes['GET /me/saved-companies'] = { items: SAVED_WITH_NOTE };
+
+    await pressButton(/It didn't load/);
+
+    expect(await screen.findByRole('button', { name: /Ask about shifts/ })).toBeOnTheScreen();
+  });
+
+  test('offers no empty note editor, even after the company is saved', async () => {
+    const { network, services } = await openCompany({ routes });
+
+    fireEvent.press(await findHeart());
+    await waitFor(() => expect(network.getRequests(SAVE_ROUTE)).toHaveLength(1));
+    await waitFor(() => expect(services.queryClient.isMutating()).toBe(0));
+
+    expect(await screen.findByText(/It didn't load/)).toBeOnTheScreen();
+    expect(screen.queryByText('Add a private note')).toBeNull();
+  });
+});
+
+test('omits a cached fair whose date has passed', async () => {
+  await openExhibitors({ fair: { date: '2027-01-22' } });
+
+  expect(await screen.findByText('No upcoming fairs')).toBeOnTheScreen();
 });

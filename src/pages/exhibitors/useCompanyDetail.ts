@@ -1,18 +1,20 @@
 import { getFailureCode } from '../../api/errors';
-import { selectFair, useFairs } from '../../hooks/useFairs';
+import { selectFair } from '../../hooks/useFairs';
 import { useServices } from '../../services/services';
-import { useExhibits } from './useExhibits';
+import { useUpcomingFairs } from '../fairs/useUpcomingFairs';
+import { getCachedExhibits, useExhibits } from './useExhibits';
 
 /**
  * Reads a company from the exhibit list of `fairId`, or of the current fair, which works offline.
- * A company that the list lacks, such as one that was met at an earlier fair, is requested by id.
+ * A company that the list lacks is requested by id. Until that response arrives, its copy in the
+ * cached list of another fair is shown.
  */
 export function useCompanyDetail(companyId: string, fairId: string | undefined) {
-  const { api } = useServices();
-  const fairs = useFairs().data ?? [];
+  const services = useServices();
+  const fairs = useUpcomingFairs().data ?? [];
   const exhibits = useExhibits(fairId ?? selectFair(fairs)?.id);
   const exhibit = exhibits.data?.find(({ company }) => company.id === companyId);
-  const detail = api.useQuery(
+  const detail = services.api.useQuery(
     'get',
     '/companies/{companyId}',
     { params: { path: { companyId } } },
@@ -20,10 +22,16 @@ export function useCompanyDetail(companyId: string, fairId: string | undefined) 
   );
   const isUnavailable = !exhibit && getFailureCode(detail.error) === 'not_found';
 
+  function findCachedExhibit() {
+    return fairs
+      .flatMap(({ id }) => getCachedExhibits(services, id))
+      .find(({ company }) => company.id === companyId);
+  }
+
   return {
     exhibit,
     isUnavailable,
-    data: isUnavailable ? undefined : (exhibit ?? detail.data),
+    data: isUnavailable ? undefined : (exhibit ?? detail.data ?? findCachedExhibit()),
     error: detail.error,
     refetch: (): Promise<unknown> => (exhibit ? exhibits.refetch() : detail.refetch()),
   };

@@ -1,4 +1,15 @@
-import { useServices } from '../../services/services';
+import type { Schemas } from '../../api/types';
+import { useServices, type Services } from '../../services/services';
+
+export function getCachedExhibits(
+  { api, queryClient }: Services,
+  fairId: string,
+): Schemas['Exhibit'][] {
+  const { queryKey } = api.queryOptions('get', '/fairs/{fairId}/exhibits', {
+    params: { path: { fairId } },
+  });
+  return queryClient.getQueryData<{ items: Schemas['Exhibit'][] }>(queryKey)?.items ?? [];
+}
 
 /** The visible exhibits of a fair. Search, filters and company details all read this one list. */
 export function useExhibits(fairId: string | undefined) {

@@ -24,12 +24,15 @@ function applyChange(items: SavedCompany[], change: SavedCompanyChange): SavedCo
   return isSaved ? [...otherItems, { companyId, note: (note ?? storedNote) || null }] : otherItems;
 }
 
-/** Pending changes are applied on top of the server's list, so a failed one reverts by itself. */
-export function useSavedNotes(): SavedNotes {
-  const { api } = useServices();
-  const { data } = api.useQuery('get', '/me/saved-companies', undefined, {
+export function useSavedCompanies() {
+  return useServices().api.useQuery('get', '/me/saved-companies', undefined, {
     meta: { invalidateOn: ['exhibits.changed'] },
   });
+}
+
+/** Pending changes are applied on top of the server's list, so a failed one reverts by itself. */
+export function useSavedNotes(): SavedNotes {
+  const { data } = useSavedCompanies();
   const pendingChanges = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
     select: ({ state }) => state.variables as SavedCompanyChange,
@@ -56,11 +59,14 @@ export function useSavedCompanyChange(onError?: (error: unknown) => void) {
     },
     async onSuccess(_result, change) {
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<{ items: SavedCompany[] }>(queryKey, (list) => ({
-        items: applyChange(list?.items ?? [], change),
-      }));
-      void queryClient.invalidateQueries({ queryKey });
+      // A list made from `change` alone would show every other stored note as absent.
+      queryClient.setQueryData<{ items: SavedCompany[] }>(
+        queryKey,
+        (list) => list && { items: applyChange(list.items, change) },
+      );
     },
     onError,
+    // A request that timed out may still have changed the list.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   });
 }

@@ -24,7 +24,7 @@ export function FairLinks({ fair }: { fair: Schemas['Fair'] }) {
       <ListRow
         icon="buildings"
         title={t('common.tabs.exhibitors')}
-        subtitle={publishingNotice ?? t('fairs.exhibitors.count', { count: fair.exhibitorCount })}
+        subtitle={publishingNotice ?? t('exhibitors.companyCount', { count: fair.exhibitorCount })}
         onPress={() =>
           navigation.popTo('SeekerTabs', { screen: 'Exhibitors', params: { fairId: fair.id } })
         }

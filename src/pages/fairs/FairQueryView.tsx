@@ -6,7 +6,7 @@ import { QueryView } from '../../components/QueryView';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonRows, SkeletonShape } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFairs } from '../../hooks/useFairs';
+import { useUpcomingFairs } from './useUpcomingFairs';
 
 function FairNotFound() {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ interface FairQueryViewProps {
 
 /** Renders a screen's body from one upcoming fair, or its loading, error or not-found state. */
 export function FairQueryView({ fairId, children }: FairQueryViewProps) {
-  const { data: fairs, error, isFetching, refetch } = useFairs();
+  const { data: fairs, error, isFetching, refetch } = useUpcomingFairs();
   const fair = fairs?.find(({ id }) => id === fairId);
   // A notification can name a fair that is newer than the cached list.
   if (fairs && !fair && !isFetching && !error) return <FairNotFound />;

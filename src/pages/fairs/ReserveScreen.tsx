@@ -34,11 +34,13 @@ function ReserveForm({ fair }: { fair: Schemas['Fair'] }) {
   const [note, setNote] = useState(savedNote);
   const isTooLong = countCodePoints(note) > maxLength;
   const isClosed = stage === 'unavailable' || stage === 'cancelled';
+  // After a lost response, the refetched fair shows that the request succeeded.
+  const isReserved = isSuccess || (error !== null && fair.reservation?.status === 'reserved');
 
   // An effect, so that DiscardGuard is already off when the screen is replaced.
   useEffect(() => {
-    if (isSuccess) navigation.replace('CheckInCode', { fairId: fair.id });
-  }, [isSuccess, navigation, fair.id]);
+    if (isReserved) navigation.replace('CheckInCode', { fairId: fair.id });
+  }, [isReserved, navigation, fair.id]);
 
   return (
     <>
@@ -72,12 +74,12 @@ function ReserveForm({ fair }: { fair: Schemas['Fair'] }) {
         {isClosed ? <FairStatusBanner fair={fair} /> : <FailureBanner error={error} />}
         <Button
           label={t('fairs.reserve.confirm')}
-          isBusy={isPending || isSuccess}
+          isBusy={isPending || isReserved}
           isDisabled={isTooLong || isClosed}
           onPress={() => mutate({ params: { path: { fairId: fair.id } }, body: { note } })}
         />
       </Footer>
-      <DiscardGuard hasUnsavedInput={note.trim() !== savedNote && !isSuccess} />
+      <DiscardGuard hasUnsavedInput={note.trim() !== savedNote && !isReserved} />
     </>
   );
 }

@@ -1,15 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createErrorResponse } from '../../../test/fakeNetwork';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enterText, pressButton } from '../../../test/actions';
+import { createErrorResponse, failRequest } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, RESERVATION, SEEKER } from '../../../test/samples';
+import { invalidateByEvents } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 
 const RESERVATION_PATH = `/fairs/${FAIR.id}/reservation`;
 const QUESTION_LABEL = 'Questions for the staff';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openFairDetail(values: Partial<Schemas['Fair']> = {}) {
   const routes = { 'GET /fairs': { items: [{ ...FAIR, ...values }] } };
@@ -21,7 +19,7 @@ async function openFairDetail(values: Partial<Schemas['Fair']> = {}) {
 
 async function enterQuestion(text: string) {
   await pressButton('Reserve');
-  fireEvent.changeText(await screen.findByLabelText(QUESTION_LABEL), text);
+  await enterText(QUESTION_LABEL, text);
 }
 
 test('marks the running seminar', async () => {
@@ -111,4 +109,27 @@ test('asks before discarding a question', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('shows the check-in code when a reservation succeeds but its response is lost', async () => {
+  const { network } = await openFairDetail();
+  await pressButton('Reserve');
+  network.routes[`PUT ${RESERVATION_PATH}`] = failRequest;
+  network.routes['GET /fairs'] = { items: [{ ...FAIR, reservation: RESERVATION }] };
+
+  await pressButton('Confirm reservation');
+
+  expect(await screen.findByRole('heading', { name: 'Check-in code' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['is no longer listed', []],
+  ['has a date that has passed', [{ ...FAIR, date: '2027-01-22' }]],
+])('says that the open fair is over when it %s', async (_description, items) => {
+  const { network, services } = await openFairDetail();
+  network.routes['GET /fairs'] = { items };
+
+  await act(() => invalidateByEvents(services.queryClient, ['fairs.changed']));
+
+  expect(await screen.findByText('This fair is over')).toBeOnTheScreen();
 });

@@ -9,12 +9,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
-import { selectFair, useFairs } from '../../hooks/useFairs';
+import { selectFair } from '../../hooks/useFairs';
 import { useToday } from '../../hooks/useServerTime';
 import { useUserName } from '../../hooks/useUser';
 import { useServices } from '../../services/services';
 import { VisitList } from '../exhibitors/VisitList';
 import { FairStatusBanner } from '../fairs/FairStatusBanner';
+import { useUpcomingFairs } from '../fairs/useUpcomingFairs';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { NotificationOffer } from '../notifications/NotificationOffer';
 import { FairCard } from './FairCard';
@@ -38,7 +39,13 @@ function HomeContent({ fairs, featuredFair }: { fairs: Fair[]; featuredFair: Fai
 
   return (
     <ScrollContent
-      onRefresh={() => invalidateByEvents(queryClient, ['fairs.changed', 'exhibits.changed'])}
+      onRefresh={() =>
+        invalidateByEvents(queryClient, [
+          'fairs.changed',
+          'exhibits.changed',
+          'notifications.changed',
+        ])
+      }
     >
       {fairs.length === 0 && (
         <EmptyState icon="calendar" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
@@ -64,11 +71,9 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const name = useUserName();
   const { width } = useWindowDimensions();
-  const today = useToday();
-  const fairsQuery = useFairs();
+  const fairsQuery = useUpcomingFairs();
   const [selectedFairId, setSelectedFairId] = useState<string>();
-  // A cached list can contain fairs whose date has passed since it was loaded.
-  const fairs = (fairsQuery.data ?? []).filter(({ date }) => date >= today);
+  const fairs = fairsQuery.data ?? [];
   const featuredFair = selectFair(fairs, selectedFairId);
 
   return (

@@ -28,11 +28,14 @@ export function CategorySwitch({ category, savedValue }: CategorySwitchProps) {
     // Mutations of one scope run in sequence, so that the last tap wins.
     scope: { id: 'notificationPreferences' },
     onSuccess: (preferences) => queryClient.setQueryData(queryKey, preferences),
-    onError: (error) =>
+    onError(error) {
       showToast(
         t('notifications.settings.saveFailed', { reason: getFailureMessage(error) }),
         'error',
-      ),
+      );
+      // A request that timed out may still have been saved.
+      void queryClient.invalidateQueries({ queryKey });
+    },
   });
   const requestedValue = update.isPending ? update.variables.body[category] : undefined;
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { createErrorResponse, SERVER_TIME } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, RECRUITER, RESERVATION, SEEKER } from '../../../test/samples';
@@ -24,10 +25,6 @@ const ROUTES = {
   'PUT /me/push-token': null,
 };
 const MESSAGE_PUSH = { kind: 'message_received', conversationId: 'conversation-1' };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSettings() {
   await pressButton('Account');

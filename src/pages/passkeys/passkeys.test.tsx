@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { createErrorResponse, SERVER_TIME } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { SEEKER, STAFF } from '../../../test/samples';
@@ -34,10 +35,6 @@ async function renderWithPasskeys({ status = 'success', routes, user } = {}) {
   });
   act(() => app.services.preferences.hasOfferedPasskey.setValue(false));
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openPasskeys() {

@@ -17,10 +17,7 @@ export function ProfileSetupScreen() {
       }
       offlineMessage={t('profile.offline')}
     >
-      <ProfileForm
-        privacyNote={t('profile.setup.privacyNote')}
-        submitLabel={t('profile.setup.submit')}
-      />
+      <ProfileForm privacyNote={t('auth.privacyNote')} submitLabel={t('profile.setup.submit')} />
     </Screen>
   );
 }

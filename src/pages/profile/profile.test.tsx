@@ -1,18 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enterText, pressButton } from '../../../test/actions';
 import { createErrorResponse, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { PROFILE, SEEKER } from '../../../test/samples';
 
 const SAVE_ROUTE = 'PUT /me/profile';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function enterText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 async function openProfileEdit(routes: FakeRoutes = {}) {
   const app = await renderApp({ user: SEEKER, routes: { 'GET /fairs': { items: [] }, ...routes } });
