@@ -35,6 +35,10 @@ test('account and deletion', async ({ server, openPhone }) => {
 
   await phone.pressButton('Account');
   await captureScreen(phone, 'account', phone.getText('Terms of use'));
+  await phone.setOffline(true);
+  await captureScreen(phone, 'account-offline', phone.getText(/You're offline/));
+
+  await phone.setOffline(false);
   await phone.pressButton(/^Language/);
   await captureScreen(phone, 'account-language', phone.getText('日本語'));
   await phone.page.getByRole('radio', { name: 'Same as the phone' }).click();

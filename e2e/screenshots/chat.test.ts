@@ -143,6 +143,10 @@ test('blocked companies', async ({ server, openPhone }) => {
   await phone.pressButton('Account');
   await phone.pressButton(/^Blocked companies/);
   await captureScreen(phone, 'blocked-companies', phone.getButton('Unblock'));
+  await phone.setOffline(true);
+  await captureScreen(phone, 'blocked-companies-offline', phone.getText(/You're offline/));
+
+  await phone.setOffline(false);
   await phone.pressButton('Unblock');
   await captureScreen(phone, 'blocked-companies-empty', phone.getText('No blocked companies'));
 });
@@ -185,17 +189,32 @@ test('chat screens in dark Japanese', async ({ server, openPhone }) => {
   const { seeker } = await createChats(server, JAPANESE);
   const phone = await openPhone({ ...SMALL_DARK_JAPANESE, user: seeker });
   await phone.openTab('メッセージ');
-  await captureScreen(phone, 'messages-ja', phone.getText('長良システムズ株式会社'));
+  await captureScreen(phone, 'messages-ja', phone.getText('長良システムズ'));
 
   await phone.pressButton(/^伊勢湾フーズ/);
   await captureScreen(phone, 'chat-empty-ja', phone.getText('書き出しの例'));
   await phone.pressButton('戻る');
-  await phone.pressButton(/^株式会社木曽川/);
+  await phone.pressButton(/^木曽川/);
   await captureScreen(phone, 'chat-ja', phone.getText(JAPANESE.reply));
+
+  await phone.pressButton('その他の操作');
+  await phone.pressButton('この企業をブロック');
+  await captureScreen(phone, 'chat-block-ja', phone.getButton('ブロックする'));
+  await phone.pressButton('キャンセル');
   await phone.pressButton('戻る');
 
   await phone.openTab('ホーム');
   await phone.pressButton('アカウント');
   await phone.pressButton(/^ブロック/);
   await captureScreen(phone, 'blocked-companies-ja', phone.getButton('ブロックを解除'));
+});
+
+test("a recruiter's chats in dark Japanese", async ({ server, openPhone }) => {
+  const { recruiter } = await createChats(server, JAPANESE);
+  const phone = await openPhone({ ...SMALL_DARK_JAPANESE, user: recruiter });
+  await phone.openTab('メッセージ');
+  await captureScreen(phone, 'messages-recruiter-ja', phone.getText(JAPANESE.seekerName));
+
+  await phone.pressButton(/^候補者 /);
+  await captureScreen(phone, 'chat-recruiter-ja', phone.getText(JAPANESE.question));
 });

@@ -113,13 +113,16 @@ test('exhibitors without a list', async ({ server, openPhone }) => {
   await phone.page.getByRole('radio').last().click();
   await captureScreen(phone, 'exhibitors-before-window', phone.getText(/about two weeks/));
 
-  const slowPhone = await openPhone({ user, beforeLoad: (it) => stallRequests(it, EXHIBITS_PATH) });
+  const slowPhone = await openPhone({
+    user,
+    beforeLoad: (phone) => stallRequests(phone, EXHIBITS_PATH),
+  });
   await slowPhone.openTab('Exhibitors');
   await captureScreen(slowPhone, 'exhibitors-loading', slowPhone.getField('Loading'));
 
   const failingPhone = await openPhone({
     user,
-    beforeLoad: (it) => failRequests(it, EXHIBITS_PATH),
+    beforeLoad: (phone) => failRequests(phone, EXHIBITS_PATH),
   });
   await failingPhone.openTab('Exhibitors');
   await captureScreen(failingPhone, 'exhibitors-error', failingPhone.getButton('Retry'));
@@ -137,9 +140,25 @@ test('a company that is withdrawn while it is open', async ({ server, openPhone 
   await phone.setOffline(false);
   await captureScreen(phone, 'company-loading', phone.getField('Loading'));
   await phone.page.unrouteAll();
+  await failRequests(phone, /^\/companies\//);
   await phone.setOffline(true);
   await phone.setOffline(false);
+  await captureScreen(phone, 'company-error', phone.getText("That didn't load"));
+
+  await phone.page.unrouteAll();
+  await phone.pressButton('Retry');
   await captureScreen(phone, 'company-unavailable', phone.getText('Not available'));
+});
+
+test('a company whose note fails to load', async ({ server, openPhone }) => {
+  await seedDatabase(server);
+  const phone = await openPhone({
+    user: await createSeeker(server),
+    beforeLoad: (phone) => failRequests(phone, /^\/me\/saved-companies$/),
+  });
+  await phone.openTab('Exhibitors');
+  await openCompany(phone, 'Kisogawa');
+  await captureScreen(phone, 'company-note-error', phone.getText(/^It didn't load/));
 });
 
 test('exhibitors in dark Japanese', async ({ server, openPhone }) => {

@@ -1,4 +1,5 @@
 import { changeFairStatus } from '../../server/src/features/fairs/lifecycle.ts';
+import { deliverNotifications } from '../../server/src/features/notifications/inbox.ts';
 import { addDays, getJapanInstant } from '../../server/src/time/japanTime.ts';
 import { createCompany, createExhibit } from '../../server/test/fixtures/companies.ts';
 import {
@@ -21,6 +22,7 @@ import {
 import { test } from '../support/test.ts';
 
 const FAIRS_PATH = /^\/fairs$/;
+const RESERVATION_PATH = /\/reservation$/;
 
 const ENGLISH_CONTENT = {
   name: 'Haruka Mizuno',
@@ -145,6 +147,9 @@ test('Home without fairs', async ({ server, openPhone }) => {
   const emptyPhone = await openPhone({ user });
   await captureScreen(emptyPhone, 'home-empty', emptyPhone.getText('No fairs are scheduled yet.'));
 
+  await emptyPhone.openTab('Exhibitors');
+  await captureScreen(emptyPhone, 'exhibitors-no-fairs', emptyPhone.getText('No upcoming fairs'));
+
   const loadingPhone = await openPhone({
     user,
     beforeLoad: (phone) => stallRequests(phone, FAIRS_PATH),
@@ -156,6 +161,65 @@ test('Home without fairs', async ({ server, openPhone }) => {
     beforeLoad: (phone) => failRequests(phone, FAIRS_PATH),
   });
   await captureScreen(failingPhone, 'home-error', failingPhone.getButton('Retry'));
+});
+
+test('Fair detail, opened from a notification', async ({ server, openPhone }) => {
+  const { seeker, fair } = await createSeason(server);
+  await deliverNotifications(server, 'fair_announced', [
+    { userId: seeker.id, fairId: fair.id, deduplicationKey: fair.id },
+  ]);
+
+  async function openFairDetail(beforeLoad?: (phone: Phone) => Promise<void>): Promise<Phone> {
+    const phone = await openPhone({ user: seeker, beforeLoad });
+    await phone.pressButton(/^Notifications/);
+    await phone.pressButton(/^A new fair is open/);
+    await phone.getText('Fair details').waitFor();
+    return phone;
+  }
+
+  const slowPhone = await openFairDetail((phone) => stallRequests(phone, FAIRS_PATH));
+  await captureScreen(slowPhone, 'fair-detail-loading', slowPhone.page.getByRole('progressbar'));
+
+  const phone = await openFairDetail((phone) => failRequests(phone, FAIRS_PATH));
+  await captureScreen(phone, 'fair-detail-error', phone.getButton('Retry'));
+
+  await phone.page.unrouteAll();
+  await phone.pressButton('Retry');
+  await phone.getText('On now').waitFor();
+  await phone.setOffline(true);
+  await captureScreen(phone, 'fair-detail-offline', phone.getText(/You're offline/));
+
+  server.clock.setJapanTime(addDays(TODAY, 1), '00:00');
+  await phone.setOffline(false);
+  await captureScreen(phone, 'fair-detail-over', phone.getText('This fair is over'));
+});
+
+test('a reservation that does not succeed', async ({ server, openPhone }) => {
+  const { seeker, fair } = await createSeason(server);
+  const phone = await openPhone({ user: seeker });
+  await phone.pressButton('Reserve');
+  await failRequests(phone, RESERVATION_PATH);
+  await phone.pressButton('Confirm reservation');
+  await captureScreen(phone, 'reserve-error', phone.getText(/Something went wrong/));
+
+  await changeFairStatus(server, fair.id, 'open');
+  await captureScreen(phone, 'reserve-ended', phone.getText(/for this fair have ended/));
+
+  await phone.pressButton('Back');
+  await phone.getText('Meieki Conference Center').click();
+  await phone.pressButton('Reserve');
+  await stallRequests(phone, RESERVATION_PATH);
+  await phone.pressButton('Confirm reservation');
+  await captureScreen(phone, 'reserve-loading', phone.page.getByRole('progressbar'));
+});
+
+test('Home with two fairs on one day', async ({ server, openPhone }) => {
+  const { seeker, fair } = await createSeason(server);
+  await createFair(server, { format: 'engineer', venueName: 'Sakae Event Hall, 8F' });
+  await createReservation(server, seeker, fair);
+  const phone = await openPhone({ user: seeker });
+  await phone.pressButton(/^Switch fair/);
+  await captureScreen(phone, 'home-switch-fair', phone.page.getByRole('radio'));
 });
 
 test('fairs in dark Japanese', async ({ server, openPhone }) => {

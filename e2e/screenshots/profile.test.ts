@@ -1,5 +1,6 @@
 import { createSeeker, createUser } from '../../server/test/fixtures/users.ts';
-import { captureScreen, SMALL_DARK_JAPANESE } from '../support/screenshots.ts';
+import { JAPANESE_PROFILE } from '../support/booth.ts';
+import { captureScreen, failRequests, SMALL_DARK_JAPANESE } from '../support/screenshots.ts';
 import { test } from '../support/test.ts';
 
 test('Profile setup', async ({ server, openPhone }) => {
@@ -26,6 +27,10 @@ test('Profile edit', async ({ server, openPhone }) => {
   await captureScreen(phone, 'profile-areas-sheet', phone.getText('Tokai'));
   await phone.pressButton('Done');
 
+  await failRequests(phone, /^\/me\/profile$/);
+  await phone.pressButton('Save');
+  await captureScreen(phone, 'profile-edit-error', phone.getText(/Something went wrong/));
+
   await phone.setOffline(true);
   await phone.pressButton('Save');
   await captureScreen(phone, 'profile-edit-offline', phone.getText(/can't reach the server/));
@@ -40,4 +45,12 @@ test('Profile setup in dark Japanese', async ({ server, openPhone }) => {
   await phone.pressButton(/^希望職種/);
   await phone.page.getByRole('checkbox').first().click();
   await captureScreen(phone, 'profile-job-types-sheet-ja', phone.getText('営業・事務'));
+});
+
+test('Profile edit in dark Japanese', async ({ server, openPhone }) => {
+  const user = await createSeeker(server, JAPANESE_PROFILE);
+  const phone = await openPhone({ ...SMALL_DARK_JAPANESE, user });
+  await phone.pressButton('アカウント');
+  await phone.pressButton('プロフィールを編集');
+  await captureScreen(phone, 'profile-edit-ja', phone.getField('氏名'));
 });

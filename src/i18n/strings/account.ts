@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 export const en = {
   roles: { staff: 'Venue staff', recruiter: 'Recruiter' },
   editProfile: 'Edit profile',
-  sharedProfiles: 'Companies that have my profile',
   settings: 'Settings',
   version: 'Meguri {{version}}',
   theme: { title: 'Theme', light: 'Light', dark: 'Dark', system: 'System' },
@@ -85,7 +84,6 @@ export const en = {
 export const ja: Translation<typeof en> = {
   roles: { staff: '会場スタッフ', recruiter: '採用担当' },
   editProfile: 'プロフィールを編集',
-  sharedProfiles: 'プロフィールを送った企業',
   settings: '設定',
   version: 'Meguri {{version}}',
   theme: { title: 'テーマ', light: 'ライト', dark: 'ダーク', system: '自動' },
@@ -113,7 +111,7 @@ export const ja: Translation<typeof en> = {
     subtitle: 'この操作は取り消せません',
     offline: 'アカウントの削除には通信が必要です。',
     gifts: {
-      title: '先にコードの控えを',
+      title: 'コードを控えてください',
       detail: '削除するとギフトコードは表示できず、発行待ちのギフトも受け取れなくなります。',
       pointBalance: 'ポイント',
       giftCodeCount: 'コード',
@@ -125,11 +123,11 @@ export const ja: Translation<typeof en> = {
     items: {
       profile: {
         title: 'プロフィール',
-        detail: '企業に送った内容、採用担当者のメモ、保存した企業も削除されます。',
+        detail: '企業に送った内容、採用担当者のメモ、保存した企業を含みます。',
       },
       signIn: {
         title: 'メールアドレスとパスキー',
-        detail: 'すべての端末からログアウトします。',
+        detail: '全端末でログアウトされます。',
       },
       reservations: {
         title: '今後の予約',

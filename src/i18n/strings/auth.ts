@@ -33,8 +33,8 @@ export const ja: Translation<typeof en> = {
   sendCode: '認証コードを送る',
   privacyNote: 'プロフィールは、ブースコードを読み取って同意した企業にだけ届きます。',
   code: {
-    title: 'メールをご確認ください',
-    message: '{{email}} に6桁のコードを送りました。有効期限は10分です。',
+    title: 'メールを送りました',
+    message: '{{email}} に届いた6桁のコードを、10分以内に入力してください。',
     label: '認証コード',
     malformed: 'メールに記載の6桁の数字を入力してください。',
     submit: 'ログイン',

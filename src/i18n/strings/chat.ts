@@ -132,7 +132,7 @@ export const ja: Translation<typeof en> = {
     allAnsweredMessage: '返信を待っている方はいません。',
   },
   intro: {
-    seekerTitle: 'プロフィールは企業に伝わりません',
+    seekerTitle: 'プロフィールは非公開です',
     seekerMessage:
       'あなたは「候補者 {{alias}}」と表示されます。氏名とプロフィールは、ブースコードを読み取ったときにだけ{{companyName}}へ送られます。',
     recruiterTitle: '匿名でのお問い合わせです',

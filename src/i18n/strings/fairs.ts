@@ -115,7 +115,7 @@ export const ja: Translation<typeof en> = {
   },
   exhibitors: {
     from: '{{date}}から順次公開',
-    soon: 'まだ公開されていません',
+    soon: '公開準備中です',
   },
   seminars: {
     title: 'セミナー',
@@ -155,7 +155,7 @@ export const ja: Translation<typeof en> = {
   reserve: {
     title: '来場予約',
     question: 'スタッフへのご質問',
-    questionPlaceholder: '例：車いすで入場できますか？',
+    questionPlaceholder: '例：駐車場はありますか？',
     questionHint: '運営スタッフのみが確認します。',
     checkInPoints: '受付で{{points}}ポイント',
     interviewPoints: '1社と面談するごとに＋{{points}}ポイント',

@@ -32,7 +32,7 @@ export const en = {
     publishing: { title: 'Exhibitor publishing', description: 'At most once a day' },
     reminders: {
       title: 'Reservation reminders',
-      description: 'The evening before and on the morning',
+      description: 'The day before and on the day',
     },
     messages: { title: 'New messages', description: 'When someone writes to you' },
     points: { title: 'Point updates', description: 'When your balance changes' },
@@ -70,7 +70,7 @@ export const ja: Translation<typeof en> = {
     announcements: { title: 'フェアのお知らせ', description: '開催の決定と中止' },
     publishing: { title: '出展企業の公開', description: '1日1回まで' },
     reminders: { title: 'リマインダー', description: '前日の夕方と当日の朝' },
-    messages: { title: '新着メッセージ', description: 'メッセージが届いたとき' },
+    messages: { title: '新着メッセージ', description: '受信したとき' },
     points: { title: 'ポイントの更新', description: '残高が変わったとき' },
   },
 };

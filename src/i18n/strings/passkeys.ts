@@ -47,7 +47,7 @@ export const ja: Translation<typeof en> = {
   added: 'パスキーを追加しました',
   defaultName: 'パスキー',
   createdAt: '追加：{{time}}',
-  lastUsedAt: '使用：{{time}}',
+  lastUsedAt: '最終使用：{{time}}',
   neverUsed: 'まだ使われていません',
   privacyNote: '顔や指紋の情報は端末の外に出ません。認証コードも引き続き使えます。',
   unsupportedNote: 'この端末はパスキーに対応していません。認証コードでログインしてください。',

@@ -32,7 +32,7 @@ export function AccountScreen() {
             />
             <ListRow
               icon="buildings"
-              title={t('account.sharedProfiles')}
+              title={t('boothScan.shared.title')}
               onPress={() => navigation.navigate('SharedProfiles')}
             />
             <ListRow

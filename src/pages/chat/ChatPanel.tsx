@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Note } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useBottomMargin } from '../../hooks/useBottomInset';
+import { FooterPanel } from '../../components/Footer';
 import { Composer } from './Composer';
 import { useBlockMutation } from './useBlockMutation';
 import { useChatRole } from './useChatRole';
@@ -33,11 +32,8 @@ function LockedNotice({ conversationId }: { conversationId: string }) {
 export function ChatPanel({ conversation }: { conversation: Schemas['Conversation'] }) {
   const { id, isLocked } = conversation;
   return (
-    <View
-      className="gap-2.5 rounded-t-sheet bg-surface px-5 pt-3.5"
-      style={{ paddingBottom: useBottomMargin(), boxShadow: '0 -6px 20px rgba(28, 25, 23, 0.08)' }}
-    >
+    <FooterPanel>
       {isLocked ? <LockedNotice conversationId={id} /> : <Composer conversationId={id} />}
-    </View>
+    </FooterPanel>
   );
 }

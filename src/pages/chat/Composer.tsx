@@ -69,8 +69,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
           aria-label={t('chat.composer.send')}
           disabled={!canSend}
           onPress={sendDraft}
-          containerClassName="h-[52px] w-[52px]"
-          className={`items-center justify-center rounded-full bg-primary ${canSend ? 'opacity-100' : 'opacity-50'}`}
+          className={`h-[52px] w-[52px] items-center justify-center rounded-full bg-primary ${canSend ? 'opacity-100' : 'opacity-50'}`}
         >
           <Icon name="send" size={24} color="on-accent" isFilled />
         </Touchable>

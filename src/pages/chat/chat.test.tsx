@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { enterText, pressButton } from '../../../test/actions';
 import { CONVERSATION, createMessage } from '../../../test/chatSamples';
 import { buildExhibit } from '../../../test/exhibitSamples';
-import { createErrorResponse, failRequest, SERVER_TIME } from '../../../test/fakeNetwork';
+import { createErrorResponse, SERVER_TIME } from '../../../test/fakeNetwork';
 import { createFakeSockets } from '../../../test/fakeSockets';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, RECRUITER, SEEKER } from '../../../test/samples';
@@ -198,14 +198,14 @@ test('Blocked companies drops a company once it is unblocked', async () => {
   expect(await screen.findByText('No blocked companies')).toBeOnTheScreen();
 });
 
-test("View company shows a company offline from a later fair's cached list", async () => {
+test("View company falls back to a later fair's cached list when its request fails", async () => {
   const laterFair = { ...FAIR, id: 'fair-2', date: '2027-02-06', isCurrent: false };
   const exhibit = buildExhibit('A-1', { company: { id: CONVERSATION.companyId } });
   const { services } = await openChat({
     routes: {
       'GET /fairs': { items: [FAIR, laterFair] },
       'GET /fairs/fair-2/exhibits': { items: [exhibit] },
-      [`GET /companies/${CONVERSATION.companyId}`]: failRequest,
+      [`GET /companies/${CONVERSATION.companyId}`]: createErrorResponse(503, 'service_unavailable'),
     },
   });
   await services.queryClient.prefetchQuery(

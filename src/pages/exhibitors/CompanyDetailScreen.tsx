@@ -10,6 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
 import { WantToHearMoreButton } from '../chat/WantToHearMoreButton';
 import { CompanyIntroduction } from './CompanyIntroduction';
+import { shortenCompanyName } from './companyName';
 import { JobPostings } from './JobPostings';
 import { LocalRootsCard } from './LocalRootsCard';
 import { NoteActions, NoteCard } from './PrivateNote';
@@ -48,7 +49,8 @@ export function CompanyDetailScreen({ route }: ScreenProps<'CompanyDetail'>) {
   const note = useSavedNotes().get(companyId);
   const noteEditor = useNoteEditor(companyId, note ?? '');
   const [isNameHidden, setIsNameHidden] = useState(false);
-  const title = isNameHidden ? detail.data?.company.name : undefined;
+  const title =
+    isNameHidden && detail.data ? shortenCompanyName(detail.data.company.name) : undefined;
   const saveButton = detail.data && <SaveButton company={detail.data.company} note={note} />;
 
   return (

@@ -1,18 +1,42 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { Badge, type BadgeProps } from '../../components/Badge';
 import { Divider, TouchableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ExhibitorEntry } from './exhibitorEntries';
-import { NewBadge } from './NewBadge';
+import { useServerTime } from '../../hooks/useServerTime';
+import { isNewExhibit, type ExhibitorEntry } from './exhibitorEntries';
 import { getRootBadges } from './rootBadges';
 import { mergeSalaryRanges } from './salary';
 import { SaveButton } from './SaveButton';
 import { useCompanyFormat } from './useCompanyFormat';
+
+// A fourth badge would take a line of its own.
+const MAX_BADGE_COUNT = 3;
+
+function ExhibitorBadges({ entry }: { entry: ExhibitorEntry }) {
+  const { t } = useTranslation();
+  const isNew = useServerTime((now) => isNewExhibit(entry, now.getTime()), 60_000);
+  const statusBadges: BadgeProps[] = [];
+  if (entry.matchCount > 0)
+    statusBadges.push({ label: t('exhibitors.match.short'), tone: 'success' });
+  if (isNew) statusBadges.push({ label: t('exhibitors.new'), tone: 'warning' });
+  const rootBadges = getRootBadges(entry.company, t).slice(
+    0,
+    MAX_BADGE_COUNT - statusBadges.length,
+  );
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {[...rootBadges, ...statusBadges].map((badge, index) => (
+        <Badge key={index} {...badge} />
+      ))}
+    </View>
+  );
+}
 
 interface ExhibitorCardProps {
   entry: ExhibitorEntry;
@@ -29,7 +53,7 @@ export const ExhibitorCard = memo(function ExhibitorCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatIndustryAndSize, formatSalary } = useCompanyFormat();
-  const { company, jobPostings, boothNo, isMet, matchCount } = entry;
+  const { company, jobPostings, boothNo, isMet } = entry;
   const jobCount =
     jobPostings.length > 0
       ? t('exhibitors.jobCount', { count: jobPostings.length })
@@ -53,13 +77,7 @@ export const ExhibitorCard = memo(function ExhibitorCard({
             </Text>
           </View>
         </View>
-        <View className="flex-row flex-wrap gap-1.5">
-          {getRootBadges(company, t).map((badge, index) => (
-            <Badge key={index} {...badge} />
-          ))}
-          {matchCount > 0 && <Badge label={t('exhibitors.match.short')} tone="success" />}
-          <NewBadge exhibit={entry} />
-        </View>
+        <ExhibitorBadges entry={entry} />
         {typeof note === 'string' && (
           <View className="flex-row items-center gap-2 rounded-icon bg-field px-3 py-2">
             <Icon name="note" size={16} color="secondary" />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import type { Facet, FacetValue } from './filters';
+import { FilterSheetHeader } from './FilterSheetHeader';
 import type { ExhibitorSearch } from './useExhibitorSearch';
 import { useFacetLabel } from './useFacetLabel';
 
@@ -29,17 +28,11 @@ export function FacetSheet({ facet, search, onClose }: FacetSheetProps) {
 
   return (
     <Sheet onClose={onClose}>
-      {/* The button is above the options, because they can be taller than the screen. */}
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <Text role="heading" variant="heading">
-          {t(`exhibitors.filters.${facet}`)}
-        </Text>
-        <Button
-          label={t('exhibitors.filters.show', { count: search.countResults({}) })}
-          isCompact
-          onPress={onClose}
-        />
-      </View>
+      <FilterSheetHeader
+        title={t(`exhibitors.filters.${facet}`)}
+        resultCount={search.countResults({})}
+        onClose={onClose}
+      />
       <View className="gap-1">
         <OptionRow
           role="checkbox"

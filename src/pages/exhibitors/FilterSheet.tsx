@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { useFormat } from '../../i18n/useFormat';
 import { FacetSheet } from './FacetSheet';
 import { FACETS, hasActiveFilter, TOGGLES, type Facet } from './filters';
+import { FilterSheetHeader } from './FilterSheetHeader';
 import type { ExhibitorSearch } from './useExhibitorSearch';
 import { useFacetLabel } from './useFacetLabel';
 
@@ -28,7 +29,12 @@ export function FilterSheet({ search, onClose }: { search: ExhibitorSearch; onCl
 
   return (
     <>
-      <Sheet title={t('exhibitors.filters.title')} onClose={onClose}>
+      <Sheet onClose={onClose}>
+        <FilterSheetHeader
+          title={t('exhibitors.filters.title')}
+          resultCount={search.countResults({})}
+          onClose={onClose}
+        />
         <View className="gap-1">
           {TOGGLES.map((toggle) => (
             <OptionRow
@@ -58,10 +64,6 @@ export function FilterSheet({ search, onClose }: { search: ExhibitorSearch; onCl
             />
           ))}
         </View>
-        <Button
-          label={t('exhibitors.filters.show', { count: search.countResults({}) })}
-          onPress={onClose}
-        />
         <Button
           label={t('exhibitors.filters.clear')}
           variant="secondary"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FailureBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardSheet } from '../../components/DiscardGuard';
 import { Icon } from '../../components/Icon';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
@@ -81,24 +81,21 @@ export function NoteActions({ editor }: { editor: NoteEditor }) {
           label={t('common.cancel')}
           variant="secondary"
           containerClassName="flex-1"
+          isStretched
           isDisabled={editor.isSaving}
           onPress={editor.hasChanges ? () => setIsConfirmingDiscard(true) : editor.closeEditor}
         />
         <Button
           label={t('exhibitors.note.save')}
           containerClassName="flex-1"
+          isStretched
           isBusy={editor.isSaving}
           isDisabled={editor.isTooLong}
           onPress={editor.hasChanges ? editor.saveDraft : editor.closeEditor}
         />
       </View>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
+        <DiscardSheet
           onConfirm={editor.closeEditor}
           onClose={() => setIsConfirmingDiscard(false)}
         />

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { shortenCompanyName } from './companyName';
 import { useVisitList } from './useVisitList';
 import { describeVisit, VisitListTitle, VisitMark } from './VisitList';
 
@@ -42,7 +43,7 @@ export function VisitStrip({ fairId }: { fairId: string }) {
               <View className="max-w-[96px]">
                 <Text variant="captionBold">{visit.boothNo}</Text>
                 <Text variant="caption" color="secondary" numberOfLines={1}>
-                  {visit.companyName}
+                  {shortenCompanyName(visit.companyName)}
                 </Text>
               </View>
             </Touchable>

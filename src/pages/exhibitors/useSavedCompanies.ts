@@ -39,7 +39,8 @@ export function useSavedNotes(): SavedNotes {
   });
 
   return useMemo(() => {
-    const items = pendingChanges.reduce(applyChange, data?.items ?? []);
+    // Without the list no company shows as saved, so that no tap removes one with an unknown note.
+    const items = data ? pendingChanges.reduce(applyChange, data.items) : [];
     return new Map(items.map(({ companyId, note }) => [companyId, note]));
   }, [data, pendingChanges]);
 }

@@ -3,7 +3,7 @@ import { getJapanDate } from '../../i18n/japanTime';
 
 type Seminar = Schemas['Seminar'];
 
-export type SeminarPhase = 'ended' | 'running' | 'next' | 'later';
+type SeminarPhase = 'ended' | 'running' | 'next' | 'later';
 
 export function getSeminarEnd({ startAt, durationMinutes }: Seminar): Date {
   return new Date(Date.parse(startAt) + durationMinutes * 60_000);

@@ -23,7 +23,7 @@ interface TileProps {
 
 function Tile({ icon, tone, title, caption, onPress }: TileProps) {
   return (
-    <TouchableCard containerClassName="flex-1" onPress={onPress}>
+    <TouchableCard containerClassName="flex-1" isStretched onPress={onPress}>
       <IconTile icon={icon} tone={tone} />
       <Text variant="heading" isTabular className="mt-2.5">
         {title}

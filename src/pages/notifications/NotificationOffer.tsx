@@ -31,12 +31,14 @@ export function NotificationOffer() {
           variant="secondary"
           isCompact
           containerClassName="flex-1"
+          isStretched
           onPress={recordAnswer}
         />
         <Button
           label={t('notifications.offer.allow')}
           isCompact
           containerClassName="flex-1"
+          isStretched
           onPress={() => requestPermission().then(recordAnswer)}
         />
       </View>
