@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement, Suspense, use } from 'react';
 import { App } from './src/App';
+import { createNativeCalendar } from './src/device/calendar';
 import { createNativeDevice } from './src/device/nativeDevice';
 import { createNativeNotifications } from './src/device/notifications';
 import { createNativePasskeys } from './src/device/passkeys';
@@ -10,6 +11,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
 
 const device = createNativeDevice({
+  calendar: createNativeCalendar(),
   notifications: createNativeNotifications(),
   passkeys: createNativePasskeys(),
 });

@@ -3,17 +3,27 @@ import Constants from 'expo-constants';
 import { createNativeDevice } from '../src/device/nativeDevice';
 import { createStore } from '../src/services/store';
 import { DEV_API_PORT, type DevEnvironment } from './environment';
+import { createCalendarStandIn } from './standIns/calendar';
 import { createSwitchableNetwork } from './standIns/network';
 import { createNotificationsStandIn } from './standIns/notifications';
 import { createPasskeysStandIn } from './standIns/passkeys';
 
 async function loadAdapters() {
   if (isRunningInExpoGo()) {
-    return { notifications: createNotificationsStandIn(), passkeys: createPasskeysStandIn() };
+    return {
+      calendar: createCalendarStandIn(),
+      notifications: createNotificationsStandIn(),
+      passkeys: createPasskeysStandIn(),
+    };
   }
+  const { createNativeCalendar } = await import('../src/device/calendar');
   const { createNativeNotifications } = await import('../src/device/notifications');
   const { createNativePasskeys } = await import('../src/device/passkeys');
-  return { notifications: createNativeNotifications(), passkeys: createNativePasskeys() };
+  return {
+    calendar: createNativeCalendar(),
+    notifications: createNativeNotifications(),
+    passkeys: createNativePasskeys(),
+  };
 }
 
 export async function createPhoneEnvironment(): Promise<DevEnvironment> {

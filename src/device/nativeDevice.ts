@@ -1,5 +1,4 @@
 import { createNativeAppearance } from './appearance';
-import { createNativeCalendar } from './calendar';
 import { createNativeCamera } from './camera';
 import { createNativeCrashReporter } from './crashReporter';
 import type { Device } from './device';
@@ -9,12 +8,13 @@ import { createNativeNetwork } from './network';
 import { createNativeOutboxStore } from './outboxStore';
 import { createNativeSecureStore, createNativeStorage } from './storage';
 
-/** `adapters` are parameters because importing their libraries throws in Expo Go. */
-export function createNativeDevice(adapters: Pick<Device, 'notifications' | 'passkeys'>): Device {
+/** `adapters` are parameters because Expo Go lacks all or part of their libraries' native code. */
+export function createNativeDevice(
+  adapters: Pick<Device, 'calendar' | 'notifications' | 'passkeys'>,
+): Device {
   return {
     ...adapters,
     appearance: createNativeAppearance(),
-    calendar: createNativeCalendar(),
     camera: createNativeCamera(),
     crashReporter: createNativeCrashReporter(),
     display: createNativeDisplay(),
