@@ -87,6 +87,21 @@ test('refetches by itself when the server is reachable again', async () => {
   expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
 });
 
+test('does not repeat requests in a loop while one route is unreachable', async () => {
+  const { network } = await renderApp({
+    user: SEEKER,
+    routes: {
+      'GET /fairs': () => new Promise((resolve) => setTimeout(() => resolve(FAIRS), 50)),
+      'GET /me/notifications': () =>
+        new Promise((resolve) => setTimeout(resolve, 10)).then(failRequest),
+    },
+  });
+
+  await advanceTime(1000);
+
+  expect(network.getRequests('GET /fairs')).toHaveLength(1);
+});
+
 test('loads a screen with Retry after an error', async () => {
   const routes = { 'GET /fairs': createErrorResponse(500, 'internal_error') };
   const { network } = await renderApp({ user: SEEKER, routes });

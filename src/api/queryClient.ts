@@ -1,4 +1,5 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
+import { getFailureCode } from './errors';
 import type { Schemas } from './types';
 
 export type ChangeEventType = Schemas['ChangeEvent']['type'];
@@ -16,13 +17,23 @@ declare module '@tanstack/react-query' {
 
 export const MAX_CACHE_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 
+const RECENT_RESPONSE_MS = 5000;
+
+// While one route is unreachable, every response from another one counts as a reconnect.
+// Refetching that one too would repeat both requests without a pause.
+function hasRecentResponse({ state }: Pick<Query, 'state'>): boolean {
+  const ageMs = Date.now() - Math.max(state.dataUpdatedAt, state.errorUpdatedAt);
+  const isUnanswered = ['timeout', 'unreachable'].includes(getFailureCode(state.error));
+  return ageMs < RECENT_RESPONSE_MS && !isUnanswered;
+}
+
 export function createQueryClient(): QueryClient {
   // 'always': the system's connection signal is unreliable, so every request is attempted.
   return new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: 'always',
+        refetchOnReconnect: (query) => (hasRecentResponse(query) ? false : 'always'),
         retry: false,
         staleTime: 30_000,
         gcTime: Infinity,
