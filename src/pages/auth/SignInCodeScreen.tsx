@@ -29,6 +29,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const verification = api.useMutation('post', '/auth/code/verify', {
+    onMutate: () => setErrorMessage(undefined),
     onSuccess: session.start,
     onError: (error) => setErrorMessage(getFailureMessage(error)),
   });

@@ -61,3 +61,21 @@ test("ignores the keyboard's send key while a code request is pending", async ()
   await screen.findByText('Check your e-mail');
   expect(network.getRequests('POST /auth/code/request')).toHaveLength(1);
 });
+
+test('clears the previous failure while the code is sent again', async () => {
+  const failure = createErrorResponse(503, 'service_unavailable');
+  const { network } = await renderApp({
+    routes: { ...CODE_REQUEST_ROUTE, 'POST /auth/code/verify': failure },
+  });
+  await submitEmail(STAFF.email);
+  await enterText('Sign-in code', '123456');
+  await screen.findByText(/The service is busy/);
+  let respond;
+  network.routes['POST /auth/code/verify'] = () => new Promise((resolve) => (respond = resolve));
+
+  await pressButton('Sign in');
+  await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+  expect(screen.queryByText(/The service is busy/)).toBeNull();
+  await act(async () => respond(failure));
+});

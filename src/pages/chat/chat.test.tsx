@@ -219,3 +219,15 @@ test("View company falls back to a later fair's cached list when its request fai
 
   expect(await screen.findByText('Local roots')).toBeOnTheScreen();
 });
+
+test('Want to hear more returns to the chat from which the company was opened', async () => {
+  const { company } = buildExhibit('A-1', { company: { id: CONVERSATION.companyId } });
+  await openChat({ routes: { [`GET /companies/${company.id}`]: { company, jobPostings: [] } } });
+  await pressButton('More options');
+  await pressButton('View company');
+
+  await pressButton('Want to hear more');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Messages' })).toBeOnTheScreen();
+});

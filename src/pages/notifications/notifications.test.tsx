@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
-import { createErrorResponse, SERVER_TIME } from '../../../test/fakeNetwork';
+import { createErrorResponse, failRequest, SERVER_TIME } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, RECRUITER, RESERVATION, SEEKER } from '../../../test/samples';
 
@@ -57,6 +57,21 @@ test('rolls a switch back with a message when saving fails', async () => {
 
   await screen.findByText(/That switch wasn't saved/);
   await waitFor(() => expect(screen.getByRole('switch', { name: 'New messages' })).toBeChecked());
+});
+
+test('shows a switch as saved when only the response is lost', async () => {
+  const { network } = await renderApp({
+    user: SEEKER,
+    routes: { ...ROUTES, 'PATCH /me/notification-preferences': failRequest },
+  });
+  await openSettings();
+  const messagesSwitch = await screen.findByRole('switch', { name: 'New messages' });
+  network.routes['GET /me/notification-preferences'] = { ...PREFERENCES, messages: false };
+
+  fireEvent.press(messagesSwitch);
+
+  await screen.findByText(/That switch wasn't saved/);
+  await waitFor(() => expect(messagesSwitch).not.toBeChecked());
 });
 
 test('shows a recruiter only the switches that apply', async () => {
