@@ -1,20 +1,12 @@
 import { changeFairStatus } from '../../server/src/features/fairs/lifecycle.ts';
-import { OutOfStockError } from '../../server/src/features/gifts/giftProvider.ts';
 import { issueQrToken } from '../../server/src/tokens/qrToken.ts';
-import {
-  createCheckedInReservation,
-  createFair,
-  createReservation,
-} from '../../server/test/fixtures/fairs.ts';
+import { createFair, createReservation } from '../../server/test/fixtures/fairs.ts';
 import {
   createExitScenario,
-  createGiftBrand,
   exitFair,
   meetCompany,
   requestExitToken,
 } from '../../server/test/fixtures/gifts.ts';
-import { createSeeker, createStaff } from '../../server/test/fixtures/users.ts';
-import type { TestServer } from '../../server/test/testServer.ts';
 import { chooseGifts, openManualExit, scanExitCode, selectBrands } from '../support/exit.ts';
 import type { Phone } from '../support/phone.ts';
 import {
@@ -24,49 +16,7 @@ import {
   stallRequests,
 } from '../support/screenshots.ts';
 import { test } from '../support/test.ts';
-
-const ENGLISH = {
-  profile: {},
-  brandNames: ['Kiso Pay', 'Nagara Shopping Card', 'Owari Coffee Pass', 'Tokai Book Voucher'],
-  companyNames: [
-    'Kisogawa Precision',
-    'Nagara Systems',
-    'Ise Bay Foods',
-    'Toyohashi Robotics',
-    'Mikawa Logistics',
-    'Seto Ceramics Lab',
-  ],
-};
-
-const JAPANESE = {
-  profile: { name: '勅使河原 さくら子', nameKana: 'テシガワラ サクラコ' },
-  brandNames: ['木曽ペイ', '長良川ショッピングセンター共通ギフトカード', '尾張珈琲チケット'],
-  companyNames: [
-    '木曽川精密株式会社',
-    '株式会社長良システムズ',
-    '伊勢湾フーズ株式会社',
-    '豊橋ロボティクス株式会社',
-    '三河ロジスティクス株式会社',
-    '株式会社瀬戸セラミックス先端材料研究開発センター',
-  ],
-};
-
-/** Creates a seeker with 900 points, in the afternoon. */
-async function createVisit(server: TestServer, names: typeof ENGLISH) {
-  const fair = await createFair(server);
-  const [brandName, ...otherBrandNames] = names.brandNames;
-  const brand = await createGiftBrand(server, brandName);
-  const otherBrands = await Promise.all(
-    otherBrandNames.map((name) => createGiftBrand(server, name)),
-  );
-  const seeker = await createSeeker(server, names.profile);
-  const reservation = await createCheckedInReservation(server, seeker, fair, { number: '7K4-M92' });
-  for (const name of names.companyNames) {
-    server.clock.advanceSeconds(41 * 60);
-    await meetCompany(server, seeker, fair, name);
-  }
-  return { fair, brand, otherBrands, seeker, reservation, staff: await createStaff(server) };
-}
+import { createVisit, ENGLISH, JAPANESE } from '../support/visit.ts';
 
 test('points and exit', async ({ server, openPhone }) => {
   const visit = await createVisit(server, ENGLISH);
@@ -136,38 +86,6 @@ test('exit with zero units', async ({ server, openPhone }) => {
   await captureScreen(staffPhone, 'exit-scanner-refused', staffPhone.getText(/check-in code$/));
 });
 
-test('exit scanner refusals and failures', async ({ server, openPhone }) => {
-  const scenario = await createExitScenario(server, 900);
-  const expiredToken = await requestExitToken(scenario, [scenario.brand.id]);
-  server.clock.advanceSeconds(601);
-  const outdatedToken = await requestExitToken(scenario, [scenario.brand.id]);
-  await meetCompany(server, scenario.seeker, scenario.fair);
-  const phone = await openPhone({ user: scenario.staff });
-  await phone.openTab('Exit');
-  await phone.getText(/attendee's exit code$/).waitFor();
-
-  await phone.scanCode(expiredToken);
-  await captureScreen(phone, 'exit-scanner-expired', phone.getText('Code expired'));
-
-  await phone.pressButton('Scan again');
-  await phone.scanCode(outdatedToken);
-  await captureScreen(phone, 'exit-scanner-outdated', phone.getText('Selection outdated'));
-
-  await phone.pressButton('Scan again');
-  await phone.setOffline(true);
-  await phone.scanCode('UNSENT');
-  await captureScreen(phone, 'exit-scanner-offline', phone.getText('No connection'));
-
-  await phone.setOffline(false);
-  await failRequests(phone, /preview$/);
-  await phone.pressButton('Retry');
-  await captureScreen(phone, 'exit-scanner-error', phone.getText('Scan failed'));
-
-  await stallRequests(phone, /preview$/);
-  await phone.pressButton('Retry');
-  await captureScreen(phone, 'exit-scanner-loading', phone.getText('Checking…'));
-});
-
 test('points before a fair and after one', async ({ server, openPhone }) => {
   const visit = await createVisit(server, ENGLISH);
   await changeFairStatus(server, visit.fair.id, 'closed');
@@ -218,34 +136,6 @@ for (const [state, interceptRequests, getLandmark] of [
     await captureScreen(staffPhone, `manual-exit-${state}`, getLandmark(staffPhone));
   });
 }
-
-test('gifts and manual exit', async ({ server, openPhone }) => {
-  const visit = await createVisit(server, ENGLISH);
-  const { fair } = visit;
-  const phone = await openPhone({ user: visit.staff });
-  await openManualExit(phone);
-  await selectBrands(phone, ['Kiso Pay']);
-  await captureScreen(phone, 'manual-exit', phone.getButton('Issue'));
-  await phone.setOffline(true);
-  await phone.pressButton('Issue');
-  await captureScreen(phone, 'manual-exit-offline', phone.getText(/^No answer yet/));
-  await phone.setOffline(false);
-  await phone.pressButton('Issue');
-  await captureScreen(phone, 'manual-exit-issued', phone.getText('Gifts issued'));
-
-  for (const [index, brand] of visit.otherBrands.entries()) {
-    await exitFair(await createExitScenario(server, 500 * (index + 1), { fair, brand }));
-  }
-  await phone.restartApp();
-  await phone.openTab('Gifts');
-  await captureScreen(phone, 'gifts-empty', phone.getText('Exits recorded'));
-
-  server.giftProvider.issue = () => Promise.reject(new OutOfStockError(visit.brand.id));
-  await exitFair(await createExitScenario(server, 1000, visit));
-  await captureScreen(phone, 'gifts', phone.getText('Out of stock: Kiso Pay'));
-  await phone.setOffline(true);
-  await captureScreen(phone, 'gifts-offline', phone.getText(/^You're offline/));
-});
 
 test('points and gifts in dark Japanese', async ({ server, openPhone }) => {
   const visit = await createVisit(server, JAPANESE);
