@@ -144,6 +144,6 @@ test('booth scan in dark Japanese', async ({ server, openPhone }) => {
 
   await phone.pressButton('完了');
   await phone.pressButton('アカウント');
-  await phone.pressButton(/^プロフィール(送信先|を送った企業)/);
+  await phone.pressButton(/^プロフィール送信先/);
   await captureScreen(phone, 'shared-profiles-ja', phone.getText(JAPANESE_COMPANY_NAME));
 });
