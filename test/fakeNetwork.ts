@@ -26,8 +26,6 @@ export function createErrorResponse(status: number, code: Schemas['ErrorCode']):
   return createResponse({ code, message: code, requestId: 'request-id' }, status);
 }
 
-export type FakeNetwork = ReturnType<typeof createFakeNetwork>;
-
 /** A network that answers from `routes`, with 404 for any other route. Its sockets never open. */
 export function createFakeNetwork(routes: FakeRoutes) {
   const requests: RecordedRequest[] = [];

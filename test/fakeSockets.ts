@@ -1,7 +1,7 @@
 import type { Schemas } from '../src/api/types';
 
 /** A WebSocket whose server side the test plays. */
-export class FakeSocket {
+class FakeSocket {
   readonly sentEvents: Schemas['ClientEvent'][] = [];
   isClosed = false;
   private readonly listeners = new Map<string, (event: { data?: string }) => void>();

@@ -7,7 +7,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type HttpClient = Client<paths>;
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   apiUrl: string;
   fetch(request: Request, init: RequestInit): Promise<Response>;
   getToken(): string | null;

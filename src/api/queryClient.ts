@@ -2,7 +2,7 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import { getFailureCode } from './errors';
 import type { Schemas } from './types';
 
-export type ChangeEventType = Schemas['ChangeEvent']['type'];
+type ChangeEventType = Schemas['ChangeEvent']['type'];
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -6,7 +6,7 @@ import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

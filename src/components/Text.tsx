@@ -14,7 +14,7 @@ const VARIANTS = {
   tab: { className: 'text-tab font-semibold', maxScale: 1.2 },
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
   /** Gives digits one width, for a number that changes. */

@@ -3,8 +3,7 @@ import type { KeyValueStore } from '../device/storage';
 import type { ThemePreference } from '../theme/ThemeProvider';
 import { loadStoredValue } from './storedValue';
 
-export type LanguagePreference = Schemas['Language'] | 'system';
-export type Preferences = Awaited<ReturnType<typeof loadPreferences>>;
+type LanguagePreference = Schemas['Language'] | 'system';
 
 /** Settings of the phone, which outlast a sign-out. */
 export async function loadPreferences(storage: KeyValueStore) {

@@ -4,7 +4,7 @@ import { createHttpClient } from '../api/httpClient';
 import type { Device } from '../device/device';
 import { loadStoredValue } from './storedValue';
 
-export interface SessionRevoker {
+interface SessionRevoker {
   /** Revokes the session of `token`, and with it the push token, once the server is reachable. */
   enqueueRevocation(token: string): void;
 }

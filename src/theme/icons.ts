@@ -13,7 +13,6 @@ import CalendarRemove from 'iconsax-react-nativejs/dist/cjs/CalendarRemove';
 import CalendarTick from 'iconsax-react-nativejs/dist/cjs/CalendarTick';
 import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import CameraSlash from 'iconsax-react-nativejs/dist/cjs/CameraSlash';
-import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/cjs/CloseCircle';
 import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
@@ -37,13 +36,9 @@ import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import Lock from 'iconsax-react-nativejs/dist/cjs/Lock';
 import LogoutCurve from 'iconsax-react-nativejs/dist/cjs/LogoutCurve';
 import MagicStar from 'iconsax-react-nativejs/dist/cjs/MagicStar';
-import Map1 from 'iconsax-react-nativejs/dist/cjs/Map1';
 import Message from 'iconsax-react-nativejs/dist/cjs/Message';
 import MessageQuestion from 'iconsax-react-nativejs/dist/cjs/MessageQuestion';
 import Messages2 from 'iconsax-react-nativejs/dist/cjs/Messages2';
-import Mobile from 'iconsax-react-nativejs/dist/cjs/Mobile';
-import Moneys from 'iconsax-react-nativejs/dist/cjs/Moneys';
-import Moon from 'iconsax-react-nativejs/dist/cjs/Moon';
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Note1 from 'iconsax-react-nativejs/dist/cjs/Note1';
 import Notification from 'iconsax-react-nativejs/dist/cjs/Notification';
@@ -63,7 +58,6 @@ import ShieldTick from 'iconsax-react-nativejs/dist/cjs/ShieldTick';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import Sort from 'iconsax-react-nativejs/dist/cjs/Sort';
 import Star1 from 'iconsax-react-nativejs/dist/cjs/Star1';
-import Sun1 from 'iconsax-react-nativejs/dist/cjs/Sun1';
 import Teacher from 'iconsax-react-nativejs/dist/cjs/Teacher';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Ticket from 'iconsax-react-nativejs/dist/cjs/Ticket';
@@ -92,7 +86,6 @@ export const ICONS = {
   calendarTick: CalendarTick,
   camera: Camera,
   cameraOff: CameraSlash,
-  chart: Chart2,
   check: TickCircle,
   chevronDown: ArrowDown2,
   chevronRight: ArrowRight2,
@@ -118,17 +111,13 @@ export const ICONS = {
   location: Location,
   lock: Lock,
   mail: Sms,
-  map: Map1,
   message: Message,
   messages: Messages2,
-  money: Moneys,
-  moon: Moon,
   more: More,
   note: Note1,
   offline: CloudCross,
   passkey: FingerScan,
   people: People,
-  phone: Mobile,
   qrCode: ScanBarcode,
   question: MessageQuestion,
   refresh: Refresh2,
@@ -141,7 +130,6 @@ export const ICONS = {
   sort: Sort,
   sparkle: MagicStar,
   star: Star1,
-  sun: Sun1,
   swap: ArrowSwapHorizontal,
   ticket: Ticket,
   torch: Flash,

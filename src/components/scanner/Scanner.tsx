@@ -7,23 +7,15 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useServices } from '../../services/services';
-import { PALETTES } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { ScreenHeader } from '../ScreenHeader';
 import { Text } from '../Text';
 import { CameraPermissionPrompt } from './CameraPermissionPrompt';
 import { createScanFilter } from './scanFilter';
+import { ScanFrame, type FrameTone } from './ScanFrame';
 import { useCameraPermission } from './useCameraPermission';
 
-// The camera image is dark in both themes.
-const FRAME_COLORS = {
-  idle: 'rgba(255, 255, 255, 0.7)',
-  success: PALETTES.dark.success,
-  warning: PALETTES.dark.warning,
-  danger: PALETTES.dark.danger,
-};
-
-export type FrameTone = keyof typeof FRAME_COLORS;
+export type { FrameTone };
 
 interface ScannerProps {
   title: string;
@@ -103,10 +95,7 @@ export function Scanner({
             >
               {/* The frame keeps its position whatever the height of the results below it. */}
               <View className="max-h-12 flex-1" />
-              <View
-                className="aspect-square max-h-[220px] flex-[20] rounded-[28px] border-[3px]"
-                style={{ borderColor: FRAME_COLORS[frameTone] }}
-              />
+              <ScanFrame tone={frameTone} />
               {hint !== undefined && (
                 <Text color="white" className="mt-4 text-center">
                   {hint}

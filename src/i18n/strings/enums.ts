@@ -5,11 +5,6 @@ export const en = {
     general: 'General fair',
     engineer: 'Engineer fair',
   },
-  role: {
-    seeker: 'Job seeker',
-    staff: 'Venue staff',
-    recruiter: 'Recruiter',
-  },
   industry: {
     manufacturing: 'Manufacturing',
     automotive: 'Automotive',
@@ -109,11 +104,6 @@ export const ja: Translation<typeof en> = {
   fairFormat: {
     general: '総合フェア',
     engineer: 'エンジニアフェア',
-  },
-  role: {
-    seeker: '求職者',
-    staff: '会場スタッフ',
-    recruiter: '採用担当者',
   },
   industry: {
     manufacturing: '機械・製造',

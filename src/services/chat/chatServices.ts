@@ -22,7 +22,7 @@ interface LocalData {
   drafts: Drafts;
 }
 
-export interface ChatServices {
+interface ChatServices {
   isConnected: Pick<Store<boolean>, 'getValue' | 'subscribe'>;
   getLocalData(userId: string): LocalData;
   /** Opens the socket and the outbox of `userId`, and returns the function that closes them. */

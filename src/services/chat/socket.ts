@@ -18,7 +18,7 @@ interface SocketOptions {
   onFailure(): void;
 }
 
-export interface ReconnectingSocket {
+interface ReconnectingSocket {
   /** Call it only between `onOpen` and `onFailure`. */
   sendEvent(event: Schemas['ClientEvent']): void;
   /** Skips the wait before the next attempt, or verifies that an open socket is still alive. */
