@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { pressButton } from '../../../test/actions';
 import { createErrorResponse } from '../../../test/fakeNetwork';

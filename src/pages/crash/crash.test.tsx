@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/react-native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
 import { CONVERSATION, createMessage } from '../../../test/chatSamples';
 import { renderApp } from '../../../test/renderApp';

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { invalidateByEvents } from '../../api/queryClient';
@@ -48,10 +48,13 @@ export function FairExhibitors({
 
   // An exhibit becomes visible when its time comes, and no event announces that.
   const isVisible = useIsScreenVisible();
-  const { refetch } = exhibits;
+  const { isStale, refetch } = exhibits;
+  const refetchIfOutdated = useEffectEvent(() => {
+    if (isStale || !hasExhibits) void refetch({ cancelRefetch: false });
+  });
   useEffect(() => {
-    if (isVisible) void refetch({ cancelRefetch: false });
-  }, [isVisible, refetch]);
+    if (isVisible) refetchIfOutdated();
+  }, [isVisible]);
 
   const header = (
     <ScreenHeader

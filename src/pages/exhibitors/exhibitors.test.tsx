@@ -239,3 +239,13 @@ test('omits a cached fair whose date has passed', async () => {
 
   expect(await screen.findByText('No upcoming fairs')).toBeOnTheScreen();
 });
+
+test('does not request a fresh list again on the way back from a company', async () => {
+  const { network } = await openCompany();
+  const requestCount = network.getRequests(LIST_ROUTE).length;
+
+  await pressButton('Back');
+  await screen.findByLabelText('Search by name');
+
+  expect(network.getRequests(LIST_ROUTE)).toHaveLength(requestCount);
+});

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
 import { createErrorResponse, SERVER_TIME } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
