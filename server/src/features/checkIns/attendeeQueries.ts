@@ -10,12 +10,10 @@ export const LISTED_ATTENDEE_COLUMNS = `${ATTENDEE_COLUMNS}, ${EXITED_AT} AS "ex
 export function countAttendees(database: Database, fairId: string): Promise<AttendeeCounts> {
   return queryRow<AttendeeCounts>(
     database,
-    `SELECT count(*)::int AS reserved,
-       count(*) FILTER (WHERE status = 'checked_in')::int AS "checkedIn",
-       (SELECT count(*)::int FROM (
-          SELECT DISTINCT user_id FROM exit_requests WHERE fair_id = $1 AND confirmed_at IS NOT NULL
-        ) AS exited_seekers) AS exited
-     FROM reservations WHERE fair_id = $1 AND status <> 'cancelled'`,
+    `SELECT coalesce(sum(reserved_count), 0)::int AS reserved,
+       coalesce(sum(checked_in_count), 0)::int AS "checkedIn",
+       coalesce(sum(exited_seeker_count), 0)::int AS exited
+     FROM attendance_totals WHERE fair_id = $1`,
     [fairId],
   );
 }

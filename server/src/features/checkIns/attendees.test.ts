@@ -5,6 +5,7 @@ import { createReception, createRecordedExit } from '../../../test/fixtures/rece
 import { createSeeker } from '../../../test/fixtures/users.ts';
 import { test } from '../../../test/test.ts';
 import type { TestServer } from '../../../test/testServer.ts';
+import { changeFairStatus } from '../fairs/lifecycle.ts';
 
 /** Creates a fair with Haruka Mizuno (reserved) and 髙橋 蓮 (checked in, with a question). */
 async function createLookup(server: TestServer) {
@@ -143,6 +144,24 @@ describe('the counts', () => {
     const { body } = await staff.api.get(`/fairs/${fair.id}/attendee-counts`);
 
     expect(body).toEqual({ reserved: 2, checkedIn: 1, exited: 0 });
+  });
+
+  test('drop an undone check-in', async ({ server }) => {
+    const { fair, staff, checkedInReservation } = await createLookup(server);
+    await staff.api.delete(`/fairs/${fair.id}/attendees/${checkedInReservation.id}/check-in`);
+
+    const { body } = await staff.api.get(`/fairs/${fair.id}/attendee-counts`);
+
+    expect(body).toEqual({ reserved: 2, checkedIn: 0, exited: 0 });
+  });
+
+  test('drop every reservation of a cancelled fair', async ({ server }) => {
+    const { fair, staff } = await createLookup(server);
+    await changeFairStatus(server, fair.id, 'cancelled');
+
+    const { body } = await staff.api.get(`/fairs/${fair.id}/attendee-counts`);
+
+    expect(body).toEqual({ reserved: 0, checkedIn: 0, exited: 0 });
   });
 
   test('count an attendee who exits twice once', async ({ server }) => {

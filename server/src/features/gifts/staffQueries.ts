@@ -62,21 +62,14 @@ export async function countPendingRedemptions(database: Database): Promise<numbe
 export function getGiftTotals(database: Database, fairId: string): Promise<GiftTotals> {
   return queryRow<GiftTotals>(
     database,
-    `WITH selections AS (
-       SELECT brands, count(*) AS redemption_count FROM gift_redemptions
-       WHERE fair_id = $1 AND status = 'issued' GROUP BY brands
-     ), totals AS (
-       SELECT brand_id, sum(redemption_count) AS issued_count
-       FROM selections, unnest(brands) AS unit (brand_id) GROUP BY brand_id
-     )
-     SELECT
-       (SELECT count(*)::int FROM exit_requests
-        WHERE fair_id = $1 AND confirmed_at IS NOT NULL) AS "exitCount",
+    `SELECT
+       (SELECT coalesce(sum(exit_count), 0)::int FROM attendance_totals
+        WHERE fair_id = $1) AS "exitCount",
        coalesce(json_agg(json_build_object(
          'brand', json_build_object('id', id, 'name', name),
          'issuedCount', coalesce(issued_count, 0)
        ) ORDER BY issued_count DESC NULLS LAST, name), '[]') AS items
-     FROM gift_brands LEFT JOIN totals ON brand_id = id
+     FROM gift_brands LEFT JOIN gift_totals ON brand_id = id AND fair_id = $1
      WHERE active OR issued_count > 0`,
     [fairId],
   );
