@@ -172,7 +172,7 @@ test('Fair detail, opened from a notification', async ({ server, openPhone }) =>
   async function openFairDetail(beforeLoad?: (phone: Phone) => Promise<void>): Promise<Phone> {
     const phone = await openPhone({ user: seeker, beforeLoad });
     await phone.pressButton(/^Notifications/);
-    await phone.pressButton(/^A new fair is open/);
+    await phone.pressButton(/^A fair date is set/);
     await phone.getText('Fair details').waitFor();
     return phone;
   }

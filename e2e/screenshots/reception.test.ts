@@ -84,17 +84,18 @@ test('reception', async ({ server, openPhone }) => {
   await captureScreen(phone, 'reception-recent', phone.getText('Recent scans'));
 });
 
-test('reception while failing and loading', async ({ server, openPhone }) => {
-  await createFair(server, { date: '2027-02-06' });
+test('reception while failing', async ({ server, openPhone }) => {
   const phone = await openPhone({
     user: await createStaff(server),
     beforeLoad: (newPhone) => failRequests(newPhone, /^\/fairs$/),
   });
   await captureScreen(phone, 'reception-error', phone.getButton('Retry'));
+});
 
-  await phone.page.unrouteAll();
+test('reception on another day and while loading', async ({ server, openPhone }) => {
+  await createFair(server, { date: '2027-02-06' });
+  const phone = await openPhone({ user: await createStaff(server) });
   await stallRequests(phone, /check-ins$/);
-  await phone.pressButton('Retry');
   await captureScreen(phone, 'reception-not-today', phone.getText(/checks no one in today/));
 
   await phone.scanCode('SLOW');

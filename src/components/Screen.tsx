@@ -14,8 +14,8 @@ function TabBarScrim() {
   const { background } = useTheme().colors;
   return (
     <LinearGradient
-      colors={[`${background}00`, `${background}F2`]}
-      locations={[0, 0.6]}
+      colors={[`${background}00`, background]}
+      locations={[0, 0.7]}
       style={{
         position: 'absolute',
         left: 0,

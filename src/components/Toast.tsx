@@ -6,7 +6,11 @@ import { Text } from './Text';
 
 function ToastContent({ type, text1 }: ToastConfigParams<unknown>) {
   return (
-    <View className="mx-5 flex-row items-center gap-2.5 rounded-control bg-tab-bar px-4 py-3">
+    <View
+      className="mx-4 min-h-[56px] flex-row items-center gap-2.5 self-stretch rounded-control bg-tab-bar px-4 py-3"
+      // The header's buttons under the toast stay usable.
+      style={{ pointerEvents: 'none' }}
+    >
       <Icon name={type === 'error' ? 'warning' : 'check'} color="white" isFilled />
       <Text variant="captionBold" color="white" className="shrink">
         {text1}

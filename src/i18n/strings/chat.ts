@@ -100,7 +100,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  title: 'トーク',
+  title: 'チャット',
   wantToHearMore: 'もっと話を聞きたい',
   alias: '候補者 {{alias}}',
   deletedAccount: '退会したユーザー',
@@ -108,7 +108,7 @@ export const ja: Translation<typeof en> = {
   metAt: '{{date}}に面談',
   profileNotShared: 'プロフィール未共有',
   list: {
-    subtitle: '企業とのトーク',
+    subtitle: '企業とのチャット',
     unread: '未読{{unreadCount}}件',
     all: 'すべて',
     needsReply: '要返信',
@@ -121,7 +121,7 @@ export const ja: Translation<typeof en> = {
       recruiter: 'ブースでプロフィールを受け取りました',
     },
     noMessages: 'メッセージはまだありません',
-    emptyTitle: 'トークはまだありません',
+    emptyTitle: 'チャットはまだありません',
     emptyMessage: {
       seeker:
         '企業ページの「もっと話を聞きたい」を押すか、会場でブースコードを読み取ると始められます。',
@@ -176,7 +176,7 @@ export const ja: Translation<typeof en> = {
     action: 'この企業をブロック',
     title: '{{companyName}}をブロックしますか？',
     message:
-      '解除するまで、お互いにメッセージを送れなくなります。企業にはトークが終了したことだけが表示されます。送信済みのプロフィールは企業に残ります。',
+      '解除するまで、お互いにメッセージを送れなくなります。企業にはチャットが終了したことだけが表示されます。送信済みのプロフィールは企業に残ります。',
     confirm: 'ブロックする',
     unblock: 'ブロックを解除',
     blocked: 'ブロックしました',
@@ -185,7 +185,7 @@ export const ja: Translation<typeof en> = {
   },
   report: {
     action: '主催者に報告',
-    note: '主催者がこのトークの最近のメッセージを確認します。相手には通知されません。',
+    note: '主催者がこのチャットの最近のメッセージを確認します。相手には通知されません。',
     reason: '報告の理由',
     submit: '報告を送信',
     sent: '主催者に報告しました',
@@ -195,6 +195,6 @@ export const ja: Translation<typeof en> = {
     note: 'これらの企業からメッセージは届きません。ブースでプロフィールを送ると、その企業のブロックは解除されます。',
     blockedOn: '{{date}}から',
     emptyTitle: 'ブロック中の企業はありません',
-    emptyMessage: '企業とのトークのメニューからブロックできます。',
+    emptyMessage: '企業とのチャットのメニューからブロックできます。',
   },
 };

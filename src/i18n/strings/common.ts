@@ -174,7 +174,7 @@ export const ja: Translation<typeof en> = {
     not_checked_in: '先に受付を済ませてください。',
     already_checked_in: 'この予約はすでに受付済みです。',
     undo_not_allowed: 'この受付は取り消せません。',
-    conversation_locked: 'このトークにはメッセージを送信できません。',
+    conversation_locked: 'このチャットにはメッセージを送信できません。',
     selection_outdated: 'ギフトの内容が変わりました。もう一度選んでください。',
     limit_reached: '上限に達しました。追加するには、どれかを削除してください。',
     payload_too_large: '内容が長すぎます。短くしてお試しください。',

@@ -225,7 +225,7 @@ export const ja: Translation<typeof en> = {
     postingCount_one: '求人 {{count}}件',
     postingCount_other: '求人 {{count}}件',
     updated: '{{date}}更新',
-    noPostingsHint: '募集状況はトークやブースでお尋ねください。',
+    noPostingsHint: '募集状況はチャットやブースでお尋ねください。',
     unavailableTitle: '表示できません',
     unavailableMessage: 'この企業の情報は、現在公開されていません。',
     goBack: '前の画面に戻る',

@@ -7,7 +7,7 @@ export const en = {
   emptyTitle: 'Nothing new',
   emptyMessage: 'New fairs, newly listed exhibitors and your reminders will appear here.',
   kinds: {
-    fair_announced: 'A new fair is open',
+    fair_announced: 'A fair date is set',
     fair_cancelled: 'Your fair was cancelled',
     exhibitors_published: 'New exhibitors are listed',
     fair_tomorrow: 'The day before your fair',
@@ -46,7 +46,7 @@ export const ja: Translation<typeof en> = {
   emptyTitle: 'お知らせはありません',
   emptyMessage: 'フェアの開催情報、出展企業の公開、リマインダーがここに届きます。',
   kinds: {
-    fair_announced: 'フェアの開催が決まりました',
+    fair_announced: '開催日が決まりました',
     fair_cancelled: 'フェアが中止になりました',
     exhibitors_published: '出展企業が追加されました',
     fair_tomorrow: 'フェア前日のお知らせ',

@@ -34,7 +34,7 @@ async function openSettings() {
 test('marks the list as read when the user leaves it', async () => {
   const { network } = await renderApp({ user: SEEKER, routes: ROUTES });
   await pressButton('Notifications, 1 unread');
-  await screen.findByText('A new fair is open');
+  await screen.findByText('A fair date is set');
 
   await pressButton('Back');
 
