@@ -18,4 +18,7 @@ export const CHECKED_IN_ATTENDEE: Schemas['ListedAttendee'] = {
   checkedInAt: SERVER_TIME,
 };
 
-export const OK_OUTCOME: Schemas['CheckInOutcome'] = { result: 'ok', attendee: CHECKED_IN_ATTENDEE };
+export const OK_OUTCOME: Schemas['CheckInOutcome'] = {
+  result: 'ok',
+  attendee: CHECKED_IN_ATTENDEE,
+};

@@ -23,7 +23,9 @@ test('publishes the events of concurrent calls in order, in one statement', asyn
   );
 });
 
-test('has published a call that arrives during a statement when it resolves', async ({ server }) => {
+test('has published a call that arrives during a statement when it resolves', async ({
+  server,
+}) => {
   const events = [createEvent(), createEvent()];
 
   const publishedEvents = await recordEvents(server, async () => {

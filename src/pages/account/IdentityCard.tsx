@@ -15,7 +15,10 @@ export function IdentityCard() {
   return (
     <FeaturedCard tone="primary">
       <View className="flex-row items-center gap-4">
-        <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-black/25">
+        <View
+          aria-hidden
+          className="h-16 w-16 items-center justify-center rounded-full bg-black/25"
+        >
           <Text variant="title" color="white" allowFontScaling={false}>
             {getMonogram(name)}
           </Text>

@@ -28,7 +28,9 @@ export function SignOutRow() {
       />
       {confirmation && (
         <ConfirmSheet
-          title={count > 0 ? t('account.signOut.unsentTitle', { count }) : t('account.signOut.title')}
+          title={
+            count > 0 ? t('account.signOut.unsentTitle', { count }) : t('account.signOut.title')
+          }
           message={t(count > 0 ? 'account.signOut.unsentMessage' : 'account.signOut.message')}
           confirmLabel={t(count > 0 ? 'account.signOut.unsentConfirm' : 'account.signOut.confirm')}
           isDestructive={count > 0}

@@ -58,7 +58,11 @@ export function ProfileFields({ form, registerField }: ProfileFieldsProps) {
   const fields: Record<FieldName, ReactNode> = {
     name: <TextField {...getTextProps('name')} autoComplete="name" autoCapitalize="words" />,
     nameKana: (
-      <TextField {...getTextProps('nameKana')} hint={t('profile.hints.nameKana')} autoComplete="off" />
+      <TextField
+        {...getTextProps('nameKana')}
+        hint={t('profile.hints.nameKana')}
+        autoComplete="off"
+      />
     ),
     birthYear: (
       <ChoiceField
@@ -72,7 +76,11 @@ export function ProfileFields({ form, registerField }: ProfileFieldsProps) {
     ),
     yearsExperience: <TextField {...getTextProps('yearsExperience')} inputMode="numeric" />,
     skills: (
-      <TextField {...getTextProps('skills')} multiline lengthLimit={PROFILE_LIMITS.skills.maxLength} />
+      <TextField
+        {...getTextProps('skills')}
+        multiline
+        lengthLimit={PROFILE_LIMITS.skills.maxLength}
+      />
     ),
     education: <TextField {...getTextProps('education')} isOptional />,
     desiredJobTypes: (

@@ -12,12 +12,22 @@ interface RecentScansSheetProps {
   onClose(): void;
 }
 
-export function RecentScansSheet({ scans, onRetry, onOpenDetails, onClose }: RecentScansSheetProps) {
+export function RecentScansSheet({
+  scans,
+  onRetry,
+  onOpenDetails,
+  onClose,
+}: RecentScansSheetProps) {
   const { t } = useTranslation();
 
   function renderRetryButton(scan: Scan) {
     return (
-      <Button isCompact variant="secondary" label={t('common.retry')} onPress={() => onRetry(scan)} />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('common.retry')}
+        onPress={() => onRetry(scan)}
+      />
     );
   }
 
