@@ -10,6 +10,7 @@ import type { Phone } from '../support/phone.ts';
 import {
   captureScreen,
   failRequests,
+  restoreRequests,
   SMALL_DARK_JAPANESE,
   stallRequests,
 } from '../support/screenshots.ts';
@@ -145,8 +146,7 @@ test('a company that is withdrawn while it is open', async ({ server, openPhone 
   await phone.setOffline(false);
   await captureScreen(phone, 'company-error', phone.getText("That didn't load"));
 
-  await phone.page.unrouteAll();
-  await phone.pressButton('Retry');
+  await restoreRequests(phone, phone.getText('Not available'));
   await captureScreen(phone, 'company-unavailable', phone.getText('Not available'));
 });
 

@@ -16,6 +16,7 @@ import type { Phone } from '../support/phone.ts';
 import {
   captureScreen,
   failRequests,
+  restoreRequests,
   SMALL_DARK_JAPANESE,
   stallRequests,
 } from '../support/screenshots.ts';
@@ -183,9 +184,7 @@ test('Fair detail, opened from a notification', async ({ server, openPhone }) =>
   const phone = await openFairDetail((phone) => failRequests(phone, FAIRS_PATH));
   await captureScreen(phone, 'fair-detail-error', phone.getButton('Retry'));
 
-  await phone.page.unrouteAll();
-  await phone.pressButton('Retry');
-  await phone.getText('On now').waitFor();
+  await restoreRequests(phone, phone.getText('On now'));
   await phone.setOffline(true);
   await captureScreen(phone, 'fair-detail-offline', phone.getText(/You're offline/));
 

@@ -10,6 +10,7 @@ import type { TestServer } from '../../server/test/testServer.ts';
 import {
   captureScreen,
   failRequests,
+  restoreRequests,
   SMALL_DARK_JAPANESE,
   stallRequests,
 } from '../support/screenshots.ts';
@@ -124,8 +125,7 @@ test('attendees', async ({ server, openPhone }) => {
   await phone.openTab('Attendees');
   await captureScreen(phone, 'attendees-error', phone.getButton('Retry'));
 
-  await phone.page.unrouteAll();
-  await phone.pressButton('Retry');
+  await restoreRequests(phone, phone.getText('Ren Takahashi'));
   await captureScreen(phone, 'attendees', phone.getText('Ren Takahashi'));
 
   await phone.page.getByRole('searchbox').fill('みずの');

@@ -44,3 +44,17 @@ export async function failRequests(phone: Phone, pathPattern: RegExp): Promise<v
       }),
   );
 }
+
+/**
+ * Ends `failRequests` and presses Retry until `landmark` is visible. The button may be gone by then,
+ * because the app also refetches by itself when its socket opens.
+ */
+export async function restoreRequests(phone: Phone, landmark: Locator): Promise<void> {
+  await phone.page.unrouteAll();
+  await expect(async () => {
+    await phone
+      .getButton('Retry')
+      .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
+    await expect(landmark).toBeVisible({ timeout: 2000 });
+  }).toPass();
+}
