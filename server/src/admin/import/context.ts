@@ -22,7 +22,7 @@ export interface Change {
 export interface ImportResult {
   faults: Fault[];
   changes: Change[];
-  /** Names the sheets and columns that the import does not know. */
+  /** Describes what does not stop the import but may be a mistake, such as an unknown column. */
   warnings: string[];
 }
 

@@ -50,7 +50,9 @@ export function readHeader(
     if (!columnName) {
       warnings.push(`Ignored the column "${cell}" of the sheet "${sheetName}".`);
     } else if (indexesByColumnName.has(columnName)) {
-      faults.push({ sheetName, rowNumber, header: String(cell), message: 'Appears twice' });
+      const firstCell = cells.find((other) => findColumnName(definition, other) === columnName);
+      const message = `Is a second column for ${JSON.stringify(firstCell)}. Rename or remove one`;
+      faults.push({ sheetName, rowNumber, header: String(cell), message });
     } else {
       indexesByColumnName.set(columnName, index);
     }

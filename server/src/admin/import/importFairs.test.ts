@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { createCheckedInReservation } from '../../../test/fixtures/fairs.ts';
 import { createSeeker } from '../../../test/fixtures/users.ts';
 import { FAIR_ROW, importRows, SEMINAR_ROW } from '../../../test/fixtures/workbook.ts';
 import { test } from '../../../test/test.ts';
@@ -48,6 +49,22 @@ test('does not announce a past fair', async ({ server }) => {
   await server.runJobs();
 
   expect((await seeker.api.get('/me/notifications')).body.items).toEqual([]);
+});
+
+test('warns of a new fair in the past, as Excel dates "1/23" in the current year', async ({
+  server,
+}) => {
+  const { warnings } = await importFair(server, { Date: '2026/1/23' });
+
+  expect(warnings).toEqual([expect.stringContaining('2026-01-23')]);
+});
+
+test('does not warn of a past fair that is already imported', async ({ server }) => {
+  await importFair(server, { Date: '2026/1/23' });
+
+  const { warnings } = await importFair(server, { Date: '2026/1/23', 'Venue name': 'Port Messe' });
+
+  expect(warnings).toEqual([]);
 });
 
 test('the default publishing date stays 14 days before a moved fair', async ({ server }) => {
@@ -105,4 +122,13 @@ test('refuses to move a cancelled fair', async ({ server }) => {
   const { faults } = await importFair(server, { Date: '2027/2/20' });
 
   expect(faults).toMatchObject([{ message: expect.stringContaining('The fair is cancelled') }]);
+});
+
+test('refuses to move a scheduled fair at which someone has checked in', async ({ server }) => {
+  await importFair(server);
+  await createCheckedInReservation(server, await createSeeker(server), await getListedFair(server));
+
+  const { faults } = await importFair(server, { Date: '2027/2/20' });
+
+  expect(faults).toMatchObject([{ message: expect.stringContaining('The fair has check-ins') }]);
 });

@@ -12,10 +12,14 @@ import { loadStoredRows, saveRows } from './saveRows.ts';
 
 const DEFAULT_PUBLISHING_LEAD_DAYS = 14;
 
+const HAS_CHECK_INS_COLUMN = `EXISTS (
+  SELECT FROM reservations WHERE fair_id = fairs.id AND status = 'checked_in') AS has_check_ins`;
+
 interface StoredFair {
   date: string;
   exhibitor_publish_from: string;
   status: FairStatus;
+  has_check_ins: boolean;
 }
 
 function getDefaultPublishDate(fairDate: string): string {
@@ -34,9 +38,9 @@ function getPublishDate(date: string, cellValue: string | null | undefined, stor
 
 function findDateFault(date: string, stored: StoredFair | undefined, today: string) {
   if (!stored || stored.date === date) return undefined;
-  if (stored.status !== 'scheduled') {
-    return `The fair is ${stored.status}, so its date stays ${stored.date}. A new fair needs a new key`;
-  }
+  const consequence = `so its date stays ${stored.date}. A new fair needs a new key`;
+  if (stored.status !== 'scheduled') return `The fair is ${stored.status}, ${consequence}`;
+  if (stored.has_check_ins) return `The fair has check-ins, ${consequence}`;
   return date < today ? 'Is in the past, which would close the fair for good' : undefined;
 }
 
@@ -59,7 +63,7 @@ async function moveSeminarsToFairDates({ transaction, changes }: ImportContext, 
 
 export async function importFairs(context: ImportContext): Promise<void> {
   const today = getJapanDate(context.now);
-  const columnNames = [...Object.keys(FAIRS_SHEET.columns), 'status'];
+  const columnNames = [...Object.keys(FAIRS_SHEET.columns), 'status', HAS_CHECK_INS_COLUMN];
   const storedFairs = await loadStoredRows<StoredFair>(context, FAIRS_SHEET, columnNames);
 
   const updates = [];
@@ -68,6 +72,11 @@ export async function importFairs(context: ImportContext): Promise<void> {
     const publishDate = getPublishDate(values.date, values.exhibitor_publish_from, stored);
     const dateFault = findDateFault(values.date, stored, today);
     if (dateFault) addFault('date', dateFault);
+    if (!stored && values.date < today) {
+      context.warnings.push(
+        `The new fair "${key}" is dated ${values.date}, in the past, so it will close for good.`,
+      );
+    }
     if (publishDate > values.date) {
       addFault('exhibitor_publish_from', `${publishDate} is after the fair's date`);
     }

@@ -59,11 +59,14 @@ function parseRow(source: Source, cells: Row, rowNumber: number): ParsedRow {
   return row;
 }
 
-/** Tells whether the known columns of `cells` are all empty, or all repeat the header. */
+/**
+ * Tells whether the known columns of `cells` are all empty, or all repeat the header. A column of
+ * checkboxes stores false in its unused rows, so false counts as empty.
+ */
 function isFillerRow(header: Header, cells: Row): boolean {
   const indexes = [...header.indexesByColumnName.values()];
   return (
-    indexes.every((index) => (cells[index] ?? null) === null) ||
+    indexes.every((index) => (cells[index] ?? false) === false) ||
     indexes.every((index) => cells[index] === header.cells[index])
   );
 }

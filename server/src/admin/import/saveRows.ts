@@ -6,6 +6,7 @@ import type { SheetDefinition } from '../workbook/sheetDefinition.ts';
 import type { ImportContext } from './context.ts';
 
 const MAX_PRINTED_LENGTH = 40;
+const PRINTED_CONTEXT_LENGTH = 10;
 
 type Values = Record<string, unknown>;
 export type StoredRow<Columns = unknown> = Values & Columns & { id: string };
@@ -32,12 +33,30 @@ export async function loadStoredRows<Columns>(
   return new Map(rows.map((row) => [String(row.import_key), row]));
 }
 
-function formatValue(value: unknown): string {
+function formatValue(value: unknown, startIndex: number): string {
   if (value === null) return 'empty';
   if (value instanceof Date) return formatInstant(value);
   if (typeof value !== 'string') return String(value);
-  const ellipsis = value.length > MAX_PRINTED_LENGTH ? '…' : '';
-  return JSON.stringify(value.slice(0, MAX_PRINTED_LENGTH) + ellipsis);
+  const characters = [...value];
+  const endIndex = startIndex + MAX_PRINTED_LENGTH;
+  const excerpt = characters.slice(startIndex, endIndex).join('');
+  return JSON.stringify(
+    `${startIndex > 0 ? '…' : ''}${excerpt}${characters.length > endIndex ? '…' : ''}`,
+  );
+}
+
+/** Returns the index from which excerpts of the two values show their first difference. */
+function findExcerptIndex(before: unknown, after: unknown): number {
+  if (typeof before !== 'string' || typeof after !== 'string') return 0;
+  const [first, second] = [[...before], [...after]];
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index += 1;
+  return index < MAX_PRINTED_LENGTH ? 0 : index - PRINTED_CONTEXT_LENGTH;
+}
+
+function formatDifference(before: unknown, after: unknown): string {
+  const startIndex = findExcerptIndex(before, after);
+  return `${formatValue(before, startIndex)} → ${formatValue(after, startIndex)}`;
 }
 
 function describeDifferences(sheet: SheetDefinition, stored: Values, values: Values): string[] {
@@ -46,7 +65,7 @@ function describeDifferences(sheet: SheetDefinition, stored: Values, values: Val
     .map(([name, { header, referencedSheet }]) =>
       referencedSheet
         ? `${header.en} changed`
-        : `${header.en}: ${formatValue(stored[name])} → ${formatValue(values[name])}`,
+        : `${header.en}: ${formatDifference(stored[name], values[name])}`,
     );
 }
 

@@ -2,6 +2,8 @@ import type { CellValue } from 'read-excel-file/node';
 import { normalizeWidth } from '../../text/normalize.ts';
 import type { Label } from './label.ts';
 
+const EXCEL_SIGNIFICANT_DIGIT_COUNT = 15;
+
 export interface CellType<Value> {
   /** Explains the accepted values in the template. */
   hint: Label;
@@ -20,6 +22,10 @@ export class CellError extends Error {}
 export function getCellText(cell: CellValue): string {
   if (cell instanceof Date) {
     throw new CellError('Excel stored this as a date. Format the column as text and retype it');
+  }
+  // A formula's stored result has a floating-point error that Excel does not show.
+  if (typeof cell === 'number' && !Number.isInteger(cell)) {
+    return String(Number(cell.toPrecision(EXCEL_SIGNIFICANT_DIGIT_COUNT)));
   }
   return String(cell);
 }

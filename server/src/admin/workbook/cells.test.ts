@@ -14,6 +14,7 @@ describe('dates', () => {
     '2027年1月23日',
     '２０２７年１月２３日（土）',
     '2027年1月23日 土曜日',
+    '2027年1月23日㈯',
     '令和9年1月23日',
     'R9.1.23',
     20270123,
@@ -29,12 +30,18 @@ describe('dates', () => {
     expect(() => DATE_CELL.parseCell(cell)).toThrow('date');
   });
 
-  test.for([new Date('2027-01-09T10:00:00Z'), '2027/1/9 10:00', '2027年1月9日(土) 10時'])(
-    'reads %s as an instant in Japan time',
-    (cell) => {
-      expect(INSTANT_CELL.parseCell(cell)).toEqual(new Date('2027-01-09T10:00:00+09:00'));
-    },
-  );
+  test.for(['2027/1/23〜24', '2027年1月23日・24日'])('refuses the range %s as no date', (cell) => {
+    expect(() => DATE_CELL.parseCell(cell)).toThrow('Must be one date');
+  });
+
+  test.for([
+    new Date('2027-01-09T10:00:00Z'),
+    '2027/1/9 10:00',
+    '2027年1月9日(土) 10時',
+    '2027年1月9日 午前10時',
+  ])('reads %s as an instant in Japan time', (cell) => {
+    expect(INSTANT_CELL.parseCell(cell)).toEqual(new Date('2027-01-09T10:00:00+09:00'));
+  });
 });
 
 describe('times', () => {
@@ -65,6 +72,18 @@ describe('numbers', () => {
 
   test.for([400, '400', '25万'])('refuses the salary %s, whose unit is unclear', (cell) => {
     expect(() => SALARY_CELL.parseCell(cell)).toThrow('monthly or in units of 10,000 yen');
+  });
+
+  test("reads a formula's result as Excel shows it, without its floating-point error", () => {
+    expect(SALARY_CELL.parseCell(4_400_000 * 1.1)).toBe(4_840_000);
+  });
+
+  test.for(['応相談', '400万〜600万'])('refuses the salary %s with a valid example', (cell) => {
+    expect(() => SALARY_CELL.parseCell(cell)).toThrow('4,000,000 or 400万');
+  });
+
+  test("refuses text as a count with the column's range", () => {
+    expect(() => createIntegerCell(1, 720, /分$/).parseCell('1時間')).toThrow('from 1 to 720');
   });
 
   test('reads a whole number with its unit', () => {
@@ -134,6 +153,14 @@ describe('text', () => {
 
   test('a kana name becomes full-width katakana', () => {
     expect(KANA_CELL.parseCell('きそｶﾞﾜ')).toBe('キソガワ');
+  });
+
+  test("refuses kanji as a kana name, which Excel's PHONETIC returns for pasted text", () => {
+    expect(() => KANA_CELL.parseCell('木曽川セイミツ')).toThrow('without kanji');
+  });
+
+  test('a kana name may contain Latin letters and digits', () => {
+    expect(KANA_CELL.parseCell('KSてっく21')).toBe('KSテック21');
   });
 
   test('refuses text that Excel converted to a date', () => {

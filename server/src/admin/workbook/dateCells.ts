@@ -1,6 +1,5 @@
 import type { CellValue } from 'read-excel-file/node';
 import { z } from 'zod';
-import { normalizeWidth } from '../../text/normalize.ts';
 import { getJapanInstant } from '../../time/japanTime.ts';
 import { CellError, type CellType } from './cellType.ts';
 
@@ -9,7 +8,8 @@ const REIWA_YEAR_OFFSET = 2018;
 
 const WEEKDAY = /\([^)\d]+\)|[日月火水木金土]曜日?/;
 const REIWA_YEAR = /^(?:令和|R) ?(\d{1,2})/i;
-const YEAR_FIRST_DATE = /^(20\d\d) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2})(?!\d) ?日?[ T]*(.*)$/;
+const YEAR_FIRST_DATE =
+  /^(20\d\d) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2})(?!\d) ?日?[ T]*([\d午].*)?$/;
 const YEAR_LAST_DATE = /^\d{1,2}[-/.]\d{1,2}[-/.]\d{2,4}/;
 const TIME = /^(午前|午後)?(\d{1,2})(?::(\d\d)(?::00)?|時(?:(\d{1,2})分|(半))?)(am|pm)?$/;
 
@@ -22,6 +22,8 @@ function padNumber(value: string | number): string {
  * zones, so the UTC fields hold what the user typed, give or take a floating-point error.
  */
 export function formatDateCell(cell: Date): string {
+  // Excel shows the same for a date cell whose number is out of range.
+  if (Number.isNaN(cell.getTime())) return '#####';
   const rounded = new Date(Math.round(cell.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE);
   const text = rounded.toISOString().slice(0, 16).replace('T', ' ');
   // A time alone falls on day zero of the workbook's calendar, in 1899 or 1904.
@@ -29,7 +31,7 @@ export function formatDateCell(cell: Date): string {
 }
 
 function getText(cell: CellValue): string {
-  return cell instanceof Date ? formatDateCell(cell) : normalizeWidth(String(cell));
+  return cell instanceof Date ? formatDateCell(cell) : String(cell).normalize('NFKC');
 }
 
 function parseTime(text: string): string {
@@ -60,7 +62,8 @@ function parseDateTime(cell: CellValue): { date: string; time: string } {
   if (!year && typeof cell === 'number') {
     throw new CellError('Excel stored this as a number. Give the cell the date format yyyy/m/d');
   }
-  if (!year) throw new CellError('Must be a date with the year first: 2027/1/23 or 2027年1月23日');
+  if (!year)
+    throw new CellError('Must be one date with the year first: 2027/1/23 or 2027年1月23日');
 
   const date = `${year}-${padNumber(month)}-${padNumber(day)}`;
   if (!z.iso.date().safeParse(date).success) throw new CellError('Is not a date in the calendar');

@@ -38,7 +38,13 @@ export const NAME_CELL = createLineCell(100);
 
 export const KANA_CELL: CellType<string> = {
   hint: { en: 'The reading, in katakana or hiragana', ja: 'カタカナまたはひらがな' },
-  parseCell: (cell) => convertHiraganaToKatakana(NAME_CELL.parseCell(cell)),
+  parseCell(cell) {
+    const text = NAME_CELL.parseCell(cell);
+    if (/\p{Script=Han}/u.test(text)) {
+      throw new CellError('Must be the reading in katakana or hiragana, without kanji');
+    }
+    return convertHiraganaToKatakana(text);
+  },
 };
 
 export const KEY_CELL: CellType<string> = {
