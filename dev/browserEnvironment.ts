@@ -4,6 +4,7 @@ import type { KeyValueStore } from '../src/device/storage';
 import { loadStoredValue } from '../src/services/storedValue';
 import { DEV_API_PORT, type DevEnvironment } from './environment';
 import { createStandInDevice } from './standIns/device';
+import { emulateFontScale } from './standIns/fontScale';
 import { createSwitchableNetwork } from './standIns/network';
 
 // sessionStorage belongs to one tab and outlasts a reload, so each tab acts as its own phone.
@@ -13,7 +14,7 @@ const tabStorage: KeyValueStore = {
   removeItem: async (key) => sessionStorage.removeItem(key),
 };
 
-/** Query parameters: `apiUrl`, `menu=hidden` and `camera` (a `CameraPermission`). */
+/** Query parameters: `apiUrl`, `menu=hidden`, `fontScale` and `camera` (a `CameraPermission`). */
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const parameters = new URLSearchParams(location.search);
   const isOffline = await loadStoredValue(tabStorage, 'dev.isOffline', false);
@@ -27,6 +28,9 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   );
   const device = createStandInDevice(tabStorage, network);
   device.camera.permission.setValue((parameters.get('camera') ?? 'granted') as CameraPermission);
+
+  const fontScale = Number(parameters.get('fontScale') ?? 1);
+  if (fontScale !== 1) emulateFontScale(fontScale);
 
   document.addEventListener('paste', ({ clipboardData }) => {
     device.camera.detectCode(clipboardData?.getData('text') ?? '');

@@ -20,6 +20,9 @@ export interface PhoneOptions {
   beforeLoad?(phone: Phone): Promise<void>;
 }
 
+/** The text size setting of every phone. FONT_SCALE=2 is 200%. */
+export const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
+
 const SCREENS = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
@@ -54,6 +57,8 @@ export class Phone {
     const context = await browser.newContext({
       viewport: SCREENS[size].viewport,
       deviceScaleFactor: 2,
+      // The dev entry's font scale emulation requires it.
+      isMobile: FONT_SCALE !== 1,
       locale: language === 'ja' ? 'ja-JP' : 'en-US',
       // A zone far from Japan exposes any use of the phone's own zone.
       timezoneId: 'America/Los_Angeles',
@@ -70,7 +75,12 @@ export class Phone {
     const phone = new Phone(page, devTools);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SCREENS[size].insets });
     await options.beforeLoad?.(phone);
-    const query = new URLSearchParams({ apiUrl, menu: 'hidden', camera: cameraPermission });
+    const query = new URLSearchParams({
+      apiUrl,
+      menu: 'hidden',
+      camera: cameraPermission,
+      fontScale: String(FONT_SCALE),
+    });
     await phone.page.goto(`/?${query}`);
     return phone;
   }
