@@ -14,8 +14,8 @@ const SELECT_MESSAGES = `
   SELECT messages.id, messages.conversation_id AS "conversationId", messages.sequence,
     messages.client_id AS "clientId", messages.sender_role AS "senderRole",
     CASE senders.role
-      WHEN 'recruiter' THEN senders.display_name
       WHEN 'seeker' THEN coalesce(${SNAPSHOT_NAME}, conversations.alias)
+      ELSE senders.display_name
     END AS "senderName",
     messages.body, messages.sent_at AS "sentAt", messages.read_at AS "readAt"
   FROM messages

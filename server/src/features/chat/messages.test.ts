@@ -49,6 +49,29 @@ describe('sending', () => {
     expect(message).toMatchObject({ senderRole: 'recruiter', senderName: 'Kato, HR' });
   });
 
+  test("keeps a recruiter's name on a message after a change to staff", async ({ server }) => {
+    const { seeker, recruiter, conversationId } = await createInterviewChat(server);
+    await createMessage(server, recruiter, conversationId);
+
+    await server.pool.query("UPDATE users SET role = 'staff', company_id = NULL WHERE id = $1", [
+      recruiter.id,
+    ]);
+
+    expect((await getPage(seeker, conversationId)).items).toMatchObject([
+      { senderRole: 'recruiter', senderName: 'Kato, HR' },
+    ]);
+  });
+
+  test('stores the messages of two senders with the same client id', async ({ server }) => {
+    const { seeker, recruiter, conversationId } = await createInterviewChat(server);
+    const { clientId } = await createMessage(server, seeker, conversationId);
+    const client = await openSocket(server, recruiter);
+
+    const answer = await client.sendMessage(conversationId, 'Welcome', clientId);
+
+    expect(answer.message).toMatchObject({ sequence: 2, body: 'Welcome' });
+  });
+
   test('stores one message when a client id is sent again on a new socket', async ({ server }) => {
     const { seeker, conversationId } = await createInterestChat(server);
     const clientId = randomUUID();
