@@ -1,3 +1,4 @@
+import { base32nopad } from '@scure/base';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createDevConfig } from '../../dev/config.ts';
@@ -80,6 +81,12 @@ test('accepts a pasted token with full-width characters and spaces', () => {
   );
 
   expect(verifyQrToken(dependencies, fullWidthCharacters.join('　'))?.id).toBe(ID);
+});
+
+test('carries a signature of at least 128 bits after its 21 bytes of payload', () => {
+  const { token } = issueQrToken(createDependencies(), 'exit', ID);
+
+  expect(base32nopad.decode(token).subarray(21).length * 8).toBeGreaterThanOrEqual(128);
 });
 
 test('fits the 61 alphanumeric characters of QR version 3 at level M', () => {

@@ -10,6 +10,13 @@ test('authenticates a request by its session token', async ({ server }) => {
   expect((await seeker.api.get('/me')).body.profile).toEqual(seeker.profile);
 });
 
+test('accepts a session one second before 90 days', async ({ server }) => {
+  const seeker = await createSeeker(server);
+  server.clock.advanceSeconds(90 * 24 * 60 * 60 - 1);
+
+  expect((await seeker.api.get('/me')).status).toBe(200);
+});
+
 test('rejects a session after 90 days', async ({ server }) => {
   const seeker = await createSeeker(server);
   server.clock.advanceSeconds(90 * 24 * 60 * 60);

@@ -51,6 +51,13 @@ test('rejects a code on its second use', async ({ server }) => {
   expect((await verifyCode(server, code)).body.code).toBe('invalid_or_expired_code');
 });
 
+test('accepts a code one second before 10 minutes', async ({ server }) => {
+  const code = await requestCode(server);
+  server.clock.advanceSeconds(599);
+
+  expect((await verifyCode(server, code)).status).toBe(200);
+});
+
 test('rejects a code after 10 minutes', async ({ server }) => {
   const code = await requestCode(server);
   server.clock.advanceSeconds(600);
@@ -81,6 +88,14 @@ test('does not store the code in plain text', async ({ server }) => {
   expect(rows[0].code_hash.includes(code)).toBe(false);
 });
 
+test("keys the code's hash with the server's secret", async ({ server }) => {
+  const code = await requestCode(server);
+
+  server.config.HMAC_SECRET = 'x'.repeat(32);
+
+  expect((await verifyCode(server, code)).body.code).toBe('invalid_or_expired_code');
+});
+
 test('gives the same response whether or not the address has an account', async ({ server }) => {
   const withoutAccount = await server.api.post('/auth/code/request', { email });
   await createStaff(server, { email });
@@ -92,6 +107,12 @@ test('refuses the 11th code for one address within an hour', async ({ server }) 
   for (let index = 0; index < 10; index++) await requestCode(server);
 
   expect((await server.api.post('/auth/code/request', { email })).body.code).toBe('rate_limited');
+});
+
+test('sends codes to 300 addresses that share one IP address', async ({ server }) => {
+  for (let index = 0; index < 300; index++) await requestCode(server, `${index}@example.test`);
+
+  expect(server.mailbox.listMails()).toHaveLength(300);
 });
 
 test('refuses an address that contains a line break', async ({ server }) => {

@@ -86,6 +86,15 @@ describe('"Want to hear more"', () => {
     expect(await openConversation(seeker, company)).toBe(conversationId);
   });
 
+  test('keeps a conversation working after the exhibit is withdrawn', async ({ server }) => {
+    const { seeker, recruiter, conversationId } = await createInterestChat(server);
+    await server.pool.query('UPDATE exhibits SET is_withdrawn = true');
+
+    await createMessage(server, seeker, conversationId);
+
+    expect(getIds((await recruiter.api.get('/conversations')).body)).toEqual([conversationId]);
+  });
+
   test('is refused for a recruiter', async ({ server }) => {
     const { recruiter, company } = await createExhibitor(server);
 
@@ -204,6 +213,14 @@ describe('blocking', () => {
     await seeker.api.put(`/conversations/${conversationId}/block`);
 
     expect(await client.waitForEvent('conversation.changed')).toMatchObject({ conversationId });
+  });
+
+  test('shows the conversation to the company as locked', async ({ server }) => {
+    const { seeker, recruiter, conversationId } = await createInterviewChat(server);
+
+    await seeker.api.put(`/conversations/${conversationId}/block`);
+
+    expect((await recruiter.api.get(`/conversations/${conversationId}`)).body.isLocked).toBe(true);
   });
 
   test('lists the company as blocked', async ({ server }) => {

@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import {
   createExhibitor,
   createInterestChat,
@@ -11,6 +11,9 @@ import { createInterview } from '../../../test/fixtures/interviews.ts';
 import { createSeeker } from '../../../test/fixtures/users.ts';
 import { openSocket } from '../../../test/socketClient.ts';
 import { test } from '../../../test/test.ts';
+import { generateShortCode } from '../../tokens/shortCode.ts';
+
+vi.mock('../../tokens/shortCode.ts', { spy: true });
 
 describe('an interest-only conversation', () => {
   test("gives the company nothing with the seeker's name, address or id", async ({ server }) => {
@@ -59,6 +62,17 @@ describe('an interest-only conversation', () => {
     expect(first.alias).not.toBe(second.alias);
   });
 
+  test('gets another alias when the first is taken at the company', async ({ server }) => {
+    const { seeker, company, conversationId } = await createInterestChat(server);
+    const { alias } = (await seeker.api.get(`/conversations/${conversationId}`)).body;
+    const otherSeeker = await createSeeker(server);
+    vi.mocked(generateShortCode).mockReturnValueOnce(alias).mockReturnValueOnce('BBB-BBB');
+
+    const { body } = await otherSeeker.api.post('/conversations', { companyId: company.id });
+
+    expect(body.alias).toBe('BBB-BBB');
+  });
+
   test('sends the company no event before the first message', async ({ server }) => {
     const { company, recruiter } = await createExhibitor(server);
     const seeker = await createSeeker(server);
@@ -87,6 +101,40 @@ describe('an interest-only conversation', () => {
 
     expect(body.items).toMatchObject([{ senderName: seeker.profile.name }]);
   });
+});
+
+test("gives the seeker no response or event with a recruiter's id", async ({ server }) => {
+  const { seeker, recruiter, conversationId } = await createInterviewChat(server);
+  const client = await openSocket(server, seeker);
+
+  await createMessage(server, recruiter, conversationId);
+
+  const received = JSON.stringify([
+    await client.waitForEvent('message.new'),
+    await seeker.api.get('/conversations'),
+    await seeker.api.get(`/conversations/${conversationId}/messages`),
+  ]);
+  expect(received).toContain('Hello');
+  expect(received).not.toContain(recruiter.id);
+});
+
+test("gives the company nothing with the reservation's question", async ({ server }) => {
+  const { recruiter, fair, exhibit } = await createExhibitor(server, 0);
+  const seeker = await createSeeker(server);
+  await createCheckedInReservation(server, seeker, fair, { note: 'Is there a cloakroom?' });
+  const interview = await createInterview(server, seeker, exhibit);
+  const paths = [
+    '/fairs',
+    '/me/exhibits',
+    `/fairs/${fair.id}/candidates`,
+    `/candidates/${interview.id}`,
+    `/conversations/${interview.conversationId}`,
+  ];
+
+  const responses = await Promise.all(paths.map(recruiter.api.get));
+
+  expect(responses.map(({ status }) => status)).toEqual(paths.map(() => 200));
+  expect(JSON.stringify(responses)).not.toContain('cloakroom');
 });
 
 describe("someone else's conversation", () => {

@@ -45,6 +45,17 @@ test.for(['closed', 'cancelled'] as const)('treats %s as final', async (status, 
   });
 });
 
+test.for([
+  ['closed', 'cancelled'],
+  ['cancelled', 'closed'],
+] as const)('does not change a %s fair to %s', async ([status, newStatus], { server }) => {
+  const fair = await createFair(server, { status });
+
+  await expect(changeFairStatus(server, fair.id, newStatus)).rejects.toMatchObject({
+    code: 'conflict',
+  });
+});
+
 test('rejects an unknown fair', async ({ server }) => {
   await expect(changeFairStatus(server, randomUUID(), 'open')).rejects.toMatchObject({
     code: 'not_found',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { recordEvents } from '../../../test/eventRecorder.ts';
+import { createCheckedInReservation, createFair } from '../../../test/fixtures/fairs.ts';
 import {
   createExitScenario,
   createGiftBrand,
@@ -200,6 +201,20 @@ test.for(['closed', 'cancelled'] as const)(
     expect((await getPoints(scenario)).balance).toBe(0);
   },
 );
+
+test("debits the request's fair and not the one that the seeker attends today", async ({
+  server,
+}) => {
+  const scenario = await createExitScenario(server, 500);
+  server.clock.setJapanTime('2027-02-20', '12:00');
+  const todayFair = await createFair(server);
+  await createCheckedInReservation(server, scenario.seeker, todayFair);
+
+  await exitFair(scenario);
+
+  expect((await getPoints(scenario)).balance).toBe(0);
+  expect((await getPoints({ ...scenario, fair: todayFair })).balance).toBe(300);
+});
 
 test('rejects the token of a check-in that was undone', async ({ server }) => {
   const scenario = await createExitScenario(server, 300);

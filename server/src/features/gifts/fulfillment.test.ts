@@ -17,6 +17,29 @@ import { findLatestExitRequest } from './exitQueries.ts';
 import { recordExit } from './exitRecording.ts';
 import { OutOfStockError } from './giftProvider.ts';
 
+test("passes the units, the brands and the redemption's id to the provider", async ({ server }) => {
+  const scenario = await createExitScenario(server, 1000);
+  const brandIds = [(await createGiftBrand(server, 'Atsuta Card')).id, scenario.brand.id];
+  const issueSpy = vi.spyOn(server.giftProvider, 'issue');
+
+  const { exit } = await exitFair(scenario, brandIds);
+
+  expect(issueSpy.mock.calls).toEqual([[2, brandIds, exit.redemption.id]]);
+});
+
+test('commits the debit and the redemption before it calls the provider', async ({ server }) => {
+  const scenario = await createExitScenario(server, 600);
+  let stateDuringCall;
+  vi.spyOn(server.giftProvider, 'issue').mockImplementation(async () => {
+    stateDuringCall = [await getPoints(scenario), await getRedemptions(scenario)];
+    return ['KISO-1'];
+  });
+
+  await exitFair(scenario);
+
+  expect(stateDuringCall).toMatchObject([{ balance: 100 }, [{ status: 'pending' }]]);
+});
+
 test('keeps the debit and a pending redemption when the provider fails', async ({ server }) => {
   const scenario = await createExitScenario(server, 600);
 

@@ -98,6 +98,15 @@ describe('confirmation', () => {
     expect(await confirmScan()).toMatchObject({ result: 'ok', balance: 400 });
   });
 
+  test('records the points as an interview with the company', async ({ server }) => {
+    const { seeker, fair, company, confirmScan } = await prepareScan(server);
+
+    await confirmScan();
+
+    const { entries } = (await seeker.api.get(`/fairs/${fair.id}/points`)).body;
+    expect(entries[0]).toMatchObject({ reason: 'interview', company: { id: company.id } });
+  });
+
   test('upgrades and unblocks the existing conversation', async ({ server }) => {
     const { confirmScan, createInterestConversation } = await prepareScan(server);
     const { id } = await createInterestConversation({ blockedAt: server.clock.now() });

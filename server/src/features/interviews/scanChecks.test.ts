@@ -59,6 +59,14 @@ describe.each(['/interviews/preview', '/interviews'])('POST %s', (path) => {
     expect(await scanToken(seeker, token)).toEqual({ result: 'exhibit_not_visible' });
   });
 
+  test('accepts an open fair', async ({ server }) => {
+    const { fair, token } = await createBooth(server);
+    const seeker = await createCheckedInSeeker(server, fair);
+    await server.pool.query("UPDATE fairs SET status = 'open'");
+
+    expect((await scanToken(seeker, token)).result).toBe('ok');
+  });
+
   test('refuses a closed fair', async ({ server }) => {
     const { fair, token } = await createBooth(server);
     const seeker = await createCheckedInSeeker(server, fair);

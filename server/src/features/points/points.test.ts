@@ -5,6 +5,7 @@ import { createExitScenario, getPoints, meetCompany } from '../../../test/fixtur
 import { test } from '../../../test/test.ts';
 import type { TestServer } from '../../../test/testServer.ts';
 import { runTransaction } from '../../db/query.ts';
+import { appendPointEntry } from './ledger.ts';
 import { expirePoints, voidPoints } from './settlement.ts';
 
 function runExpiration({ pool, clock }: TestServer, fair: { id: string }) {
@@ -47,6 +48,31 @@ test('rejects an update of the ledger', async ({ server }) => {
   await expect(server.pool.query('UPDATE point_entries SET amount = 1')).rejects.toThrow(
     'append-only',
   );
+});
+
+test('rejects a deletion from the ledger', async ({ server }) => {
+  await createExitScenario(server, 300);
+
+  await expect(server.pool.query('DELETE FROM point_entries')).rejects.toThrow('append-only');
+});
+
+test('locks the reservation row during a write to the ledger', async ({ server }) => {
+  const { seeker, fair } = await createExitScenario(server, 300);
+
+  const unlockedRows = await runTransaction(server.pool, async (transaction) => {
+    await appendPointEntry(transaction, {
+      userId: seeker.id,
+      fairId: fair.id,
+      reason: 'interview',
+      amount: 100,
+      refId: randomUUID(),
+      createdAt: server.clock.now(),
+    });
+    // The foreign key's own lock does not conflict with FOR SHARE.
+    return (await server.pool.query('SELECT id FROM reservations FOR SHARE SKIP LOCKED')).rows;
+  });
+
+  expect(unlockedRows).toEqual([]);
 });
 
 test('expires only the remainder below 500', async ({ server }) => {

@@ -103,6 +103,20 @@ test('rejects a reactivation after reservations have ended', async ({ server }) 
   expect((await seeker.api.put(path, {})).body.code).toBe('fair_not_reservable');
 });
 
+test('reserves a fair that is not the nearest of its format', async ({ server }) => {
+  await createFair(server);
+  const { seeker, path } = await createScenario(server, { date: '2027-03-20' });
+
+  expect((await seeker.api.put(path, {})).status).toBe(200);
+});
+
+test('reserves a later fair after its closing hour today', async ({ server }) => {
+  const { seeker, path } = await createScenario(server, { date: '2027-01-24', closeAt: '17:00' });
+  server.clock.setJapanTime(TODAY, '21:00');
+
+  expect((await seeker.api.put(path, {})).status).toBe(200);
+});
+
 test('reserves at closeAt', async ({ server }) => {
   const { seeker, path } = await createScenario(server, { closeAt: '17:00' });
   server.clock.setJapanTime(TODAY, '17:00:00');
