@@ -27,9 +27,9 @@ export function emulateFontScale(fontScale: number): void {
 
   new MutationObserver(() => {
     // react-native-web gives every Text and TextInput a dir attribute.
-    for (const element of document.body.querySelectorAll<HTMLElement>('[dir]')) {
+    document.body.querySelectorAll<HTMLElement>('[dir]').forEach((element) => {
       const multiplier = Math.min(fontScale, getMaxMultiplier(element));
       element.style.setProperty('text-size-adjust', `${multiplier * 100}%`);
-    }
+    });
   }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
 }
