@@ -3,6 +3,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFailureMessage } from '../hooks/useFailureMessage';
 import type { IconName } from '../theme/icons';
 import { TONES, type Tone } from '../theme/tokens';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -22,7 +23,9 @@ export function Banner({ message, icon, tone = 'warning' }: BannerProps) {
       aria-live="polite"
       className={`flex-row items-center gap-3 rounded-control px-3.5 py-3 ${tintClassName}`}
     >
-      <Icon name={icon} size={20} color={color} />
+      <Decoration>
+        <Icon name={icon} size={20} color={color} />
+      </Decoration>
       <Text variant="captionBold" color={color} className="flex-1">
         {message}
       </Text>
@@ -41,7 +44,9 @@ export function FailureBanner({ error }: { error: unknown }) {
 export function Note({ message, icon = 'shield' }: { message: string; icon?: IconName }) {
   return (
     <View className="flex-row items-center gap-3 px-1">
-      <Icon name={icon} size={22} color="secondary" />
+      <Decoration>
+        <Icon name={icon} size={22} color="secondary" />
+      </Decoration>
       <Text variant="caption" color="secondary" className="flex-1">
         {message}
       </Text>

@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import type { IconName } from '../theme/icons';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName } from '../theme/tokens';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -51,7 +52,11 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 px-4 py-2 ${sizeClassName} ${className} ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      {!isBusy && icon && (
+        <Decoration>
+          <Icon name={icon} size={isCompact ? 18 : 20} color={color} />
+        </Decoration>
+      )}
       <Text
         variant={isCompact ? 'captionBold' : 'label'}
         color={color}

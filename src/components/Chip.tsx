@@ -32,7 +32,7 @@ export function Chip({
       aria-checked={hasMenu ? undefined : isSelected}
       onPress={() => onPress()}
       containerClassName="max-w-full py-1"
-      className={`min-h-[36px] flex-row items-center gap-1.5 rounded-chip border px-3 ${isSelected ? 'border-primary bg-primary-tint' : 'border-surface bg-surface'}`}
+      className={`min-h-[36px] flex-row items-center gap-1.5 rounded-chip border px-3 py-1 ${isSelected ? 'border-primary bg-primary-tint' : 'border-surface bg-surface'}`}
     >
       {icon && <Icon name={icon} size={16} color={color} isFilled={isSelected} />}
       <Text variant="captionBold" color={color} className="shrink">

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/types';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useFormat } from '../i18n/useFormat';
 import { Icon } from './Icon';
 import { OptionSheet } from './OptionSheet';
@@ -28,6 +29,7 @@ export function FairSwitcher({
 }: FairSwitcherProps) {
   const { t } = useTranslation();
   const { formatFairLabel } = useFormat();
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const color = isOverlay ? 'white' : 'secondary';
   const subtitle = (
@@ -42,8 +44,9 @@ export function FairSwitcher({
       <Touchable
         aria-label={`${t('common.switchFair')}: ${label}`}
         onPress={() => setIsOpen(true)}
-        // The padding extends the touch target over the title without moving the text.
-        containerClassName="-mt-7 max-w-full self-start pt-7"
+        // The padding extends the touch target over the title without moving the text. With large
+        // text, the header's buttons are above it instead.
+        containerClassName={`max-w-full self-start ${isLargeText ? 'min-h-[44px] justify-center' : '-mt-7 pt-7'}`}
         className="flex-row items-center gap-1"
       >
         {subtitle}

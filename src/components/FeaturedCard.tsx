@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { ICONS, type IconName } from '../theme/icons';
 import { FEATURED_GRADIENTS } from '../theme/tokens';
 import { RadialGlow } from './Backdrop';
+import { Decoration } from './Decoration';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,7 +47,9 @@ function FeaturedButton({ label, icon, onPress, color }: FeaturedAction & { colo
       containerClassName="mx-[18px] mt-2"
       className="min-h-[50px] flex-row items-center justify-center gap-2 rounded-control bg-white px-4 py-2"
     >
-      <Glyph size={20} color={color} style={{ flexShrink: 0 }} />
+      <Decoration>
+        <Glyph size={20} color={color} style={{ flexShrink: 0 }} />
+      </Decoration>
       <Text variant="label" style={{ color }} className="shrink text-center">
         {label}
       </Text>

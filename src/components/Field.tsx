@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -9,6 +10,30 @@ export interface FieldProps {
   error?: string;
   hint?: string;
   isOptional?: boolean;
+}
+
+interface FieldMessageProps {
+  message?: string;
+  isError: boolean;
+  counter?: ReactNode;
+}
+
+/** An error or hint beside a length counter, or above it with large text. */
+export function FieldMessage({ message, isError, counter }: FieldMessageProps) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View className="flex-row flex-wrap justify-end gap-x-3">
+      <Text
+        variant="caption"
+        color={isError ? 'danger' : 'secondary'}
+        aria-live="polite"
+        className={isLargeText && message ? 'w-full' : 'flex-1'}
+      >
+        {message}
+      </Text>
+      {counter}
+    </View>
+  );
 }
 
 /** The label above a form control, and the error or hint and the counter below it. */
@@ -25,7 +50,7 @@ export function Field({
   useAnnouncement(error);
   return (
     <View className="gap-2">
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="captionBold" color="secondary" className="shrink">
           {label}
         </Text>
@@ -37,17 +62,7 @@ export function Field({
       </View>
       {children}
       {(message !== undefined || counter !== undefined) && (
-        <View className="flex-row justify-between gap-3">
-          <Text
-            variant="caption"
-            color={error ? 'danger' : 'secondary'}
-            aria-live="polite"
-            className="flex-1"
-          >
-            {message}
-          </Text>
-          {counter}
-        </View>
+        <FieldMessage message={message} isError={Boolean(error)} counter={counter} />
       )}
     </View>
   );

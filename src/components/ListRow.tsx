@@ -1,8 +1,10 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { IconName } from '../theme/icons';
 import type { Tone } from '../theme/tokens';
 import { Divider } from './Card';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -15,6 +17,8 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon, for example with a monogram. */
   leading?: ReactNode;
+  /** Short text or a badge at the row's end. With large text, it is under the subtitle. */
+  value?: ReactNode;
   /** Replaces the chevron of a row that has `onPress`. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -22,10 +26,20 @@ export interface ListRowProps {
 
 const ROW_CLASS_NAME = 'min-h-[64px] flex-row items-center gap-3 py-3';
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+}: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Decoration>{leading ?? (icon && <IconTile icon={icon} tone={tone} />)}</Decoration>
       <View className="flex-1">
         <Text variant="label">{title}</Text>
         {subtitle !== undefined && (
@@ -33,7 +47,9 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
             {subtitle}
           </Text>
         )}
+        {isLargeText && <View className="items-start">{value}</View>}
       </View>
+      {!isLargeText && value}
       {trailing ?? (onPress && <Icon name="chevronRight" size={16} color="secondary" />)}
     </>
   );

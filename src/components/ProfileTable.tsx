@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../api/types';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useFormat } from '../i18n/useFormat';
 import { Text } from './Text';
 
@@ -18,10 +19,14 @@ function estimateWidth(text: string): number {
 export function ProfileTable({ profile }: { profile: Schemas['Profile'] }) {
   const { t } = useTranslation();
   const { formatList } = useFormat();
+  const isLargeText = useIsLargeText();
   const { name, nameKana } = profile;
   const inlineName = t('common.profile.nameValue', { name, nameKana });
   const rows = {
-    name: estimateWidth(inlineName) <= MAX_NAME_WIDTH ? inlineName : `${name}\n${nameKana}`,
+    name:
+      !isLargeText && estimateWidth(inlineName) <= MAX_NAME_WIDTH
+        ? inlineName
+        : `${name}\n${nameKana}`,
     birthYear: t('common.profile.yearValue', { year: profile.birthYear }),
     prefecture: t(`enums.prefecture.${profile.prefecture}`),
     currentJob: t('common.profile.jobValue', {
@@ -39,7 +44,7 @@ export function ProfileTable({ profile }: { profile: Schemas['Profile'] }) {
       {(Object.keys(rows) as (keyof typeof rows)[]).map((field) => {
         const value = rows[field];
         if (!value) return null;
-        const isInline = estimateWidth(value) <= MAX_INLINE_WIDTH;
+        const isInline = !isLargeText && estimateWidth(value) <= MAX_INLINE_WIDTH;
         return (
           <View key={field} accessible className={isInline ? 'flex-row gap-4' : 'gap-1'}>
             <Text variant="caption" color="secondary">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 import { useBrightScreen } from '../hooks/useBrightScreen';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServerTime } from '../hooks/useServerTime';
 import { getJapanTime } from '../i18n/japanTime';
@@ -10,6 +11,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { SCREEN_PADDING } from '../theme/tokens';
 import { Badge } from './Badge';
 import { Card } from './Card';
+import { Decoration } from './Decoration';
 import { IconTile } from './IconTile';
 import { RefreshCountdown } from './RefreshCountdown';
 import { SkeletonShape } from './Skeleton';
@@ -69,31 +71,41 @@ export function QrCodeCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { size, onLayout } = useCodeSize();
+  const frameSize = size + 2 * BORDER_WIDTH;
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const isExpired = useServerTime((now) => now.getTime() > Date.parse(qrToken.expiresAt));
   const time = getJapanTime(qrToken.expiresAt);
   useBrightScreen();
 
+  const heading = (
+    <View className="flex-row items-center gap-3" onLayout={onLayout}>
+      <Decoration>
+        <IconTile icon="qrCode" />
+      </Decoration>
+      <View className="flex-1">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="secondary">
+          {subtitle}
+        </Text>
+      </View>
+      {isOnline && <RefreshCountdown issuedAt={qrToken.issuedAt} refreshSeconds={refreshSeconds} />}
+    </View>
+  );
+
+  // With large text the heading follows the code, which then shows without scrolling.
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center gap-3" onLayout={onLayout}>
-        <IconTile icon="qrCode" />
-        <View className="flex-1">
-          <Text variant="label">{title}</Text>
-          <Text variant="caption" color="secondary">
-            {subtitle}
-          </Text>
-        </View>
-        {isOnline && (
-          <RefreshCountdown issuedAt={qrToken.issuedAt} refreshSeconds={refreshSeconds} />
-        )}
-      </View>
-      <View className="max-w-full items-center justify-center self-center overflow-hidden rounded-control border border-border">
+      {!isLargeText && heading}
+      <View
+        className="max-w-full items-center justify-center self-center overflow-hidden rounded-control border border-border"
+        style={{ width: frameSize, minHeight: frameSize }}
+      >
         <View
           accessible
           role="img"
           aria-label={t('common.qrCode.label')}
-          className={isExpired ? 'opacity-5' : 'opacity-100'}
+          className={isExpired ? 'absolute opacity-5' : 'relative opacity-100'}
         >
           <QrCode
             value={qrToken.token}
@@ -105,16 +117,10 @@ export function QrCodeCard({
           />
         </View>
         {isExpired && isRefreshing && (
-          <View className="absolute">
-            <ActivityIndicator
-              size="large"
-              color={colors.primary}
-              aria-label={t('common.loading')}
-            />
-          </View>
+          <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
         )}
         {isExpired && !isRefreshing && (
-          <View className="absolute items-center gap-2 px-6">
+          <View className="items-center gap-2 px-6 py-4">
             <IconTile icon="hourglass" tone="warning" size={56} />
             <Text variant="heading" className="text-center">
               {t('common.qrCode.expiredAt', { time })}
@@ -130,6 +136,7 @@ export function QrCodeCard({
           <Badge tone="warning" icon="clock" label={t('common.qrCode.validUntil', { time })} />
         </View>
       )}
+      {isLargeText && heading}
       {children}
     </Card>
   );

@@ -3,10 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getMonogram } from '../domain/monogram';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useUserName } from '../hooks/useUser';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const TITLE_VARIANTS = {
+  regular: { default: 'title', largeText: 'heading' },
+  compact: { default: 'heading', largeText: 'label' },
+} as const;
 
 function AccountButton() {
   const { t } = useTranslation();
@@ -57,30 +63,39 @@ export function ScreenHeader({
   isCompact = false,
   isOverlay = false,
 }: ScreenHeaderProps) {
+  const isLargeText = useIsLargeText();
+  const titleVariants = TITLE_VARIANTS[isCompact ? 'compact' : 'regular'];
+  const subtitleElement =
+    typeof subtitle === 'string' ? (
+      <Text variant="caption" color={isOverlay ? 'white' : 'secondary'} numberOfLines={2}>
+        {subtitle}
+      </Text>
+    ) : (
+      subtitle
+    );
+
+  // The header does not scroll, so large text gets the full width to keep it to few lines.
   return (
-    <View className="min-h-[62px] flex-row items-center gap-3 px-5 pb-3">
-      {leading === 'back' && <BackButton isOverlay={isOverlay} />}
-      {leading === 'account' && <AccountButton />}
-      <View className="flex-1">
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant={isCompact ? 'heading' : 'title'}
-            color={isOverlay ? 'white' : 'foreground'}
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
-        )}
-        {typeof subtitle === 'string' ? (
-          <Text variant="caption" color={isOverlay ? 'white' : 'secondary'} numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
-        )}
+    <View className="px-5 pb-3">
+      <View className="min-h-[50px] flex-row items-center gap-3">
+        {leading === 'back' && <BackButton isOverlay={isOverlay} />}
+        {leading === 'account' && <AccountButton />}
+        <View className="flex-1">
+          {title !== undefined && (
+            <Text
+              role="heading"
+              variant={isLargeText ? titleVariants.largeText : titleVariants.default}
+              color={isOverlay ? 'white' : 'foreground'}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+          )}
+          {!isLargeText && subtitleElement}
+        </View>
+        {trailing}
       </View>
-      {trailing}
+      {isLargeText && subtitleElement}
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FigureRow } from '../../components/FigureRow';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services/services';
@@ -30,22 +30,13 @@ export function GiftWarning() {
       />
       {summary && FIGURE_NAMES.some((name) => summary[name] > 0) && (
         <View className="gap-2 pb-3">
-          <View className="flex-row gap-2">
-            {FIGURE_NAMES.map((name) => (
-              <View
-                key={name}
-                accessible
-                className="flex-1 items-center rounded-control bg-warning-tint px-1 py-2.5"
-              >
-                <Text variant="heading" color="warning" isTabular>
-                  {formatNumber(summary[name])}
-                </Text>
-                <Text variant="caption" color="warning" className="text-center">
-                  {t(`account.deletion.gifts.${name}`)}
-                </Text>
-              </View>
-            ))}
-          </View>
+          <FigureRow
+            tone="warning"
+            figures={FIGURE_NAMES.map((name) => ({
+              value: formatNumber(summary[name]),
+              label: t(`account.deletion.gifts.${name}`),
+            }))}
+          />
           <Button
             variant="secondary"
             isCompact

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Decoration } from '../../components/Decoration';
 import { FeaturedCard } from '../../components/FeaturedCard';
 import { Text } from '../../components/Text';
 import { getMonogram } from '../../domain/monogram';
@@ -15,14 +16,16 @@ export function IdentityCard() {
   return (
     <FeaturedCard tone="primary">
       <View className="flex-row items-center gap-4">
-        <View
-          aria-hidden
-          className="h-16 w-16 items-center justify-center rounded-full bg-black/25"
-        >
-          <Text variant="title" color="white" allowFontScaling={false}>
-            {getMonogram(name)}
-          </Text>
-        </View>
+        <Decoration>
+          <View
+            aria-hidden
+            className="h-16 w-16 items-center justify-center rounded-full bg-black/25"
+          >
+            <Text variant="title" color="white" allowFontScaling={false}>
+              {getMonogram(name)}
+            </Text>
+          </View>
+        </Decoration>
         <View className="flex-1 gap-0.5">
           <Text variant={hasName ? 'heading' : 'label'} color="white">
             {name}

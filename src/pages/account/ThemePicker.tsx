@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { OptionRow } from '../../components/OptionRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../services/services';
 import { useStoreValue } from '../../services/store';
 import { PALETTES, type ColorScheme } from '../../theme/tokens';
@@ -30,7 +32,22 @@ export function ThemePicker() {
   const { t } = useTranslation();
   const { theme } = useServices().preferences;
   const selectedPreference = useStoreValue(theme);
+  const isLargeText = useIsLargeText();
 
+  if (isLargeText) {
+    return (
+      <Card role="radiogroup" aria-label={t('account.theme.title')}>
+        {THEME_OPTIONS.map(({ preference }) => (
+          <OptionRow
+            key={preference}
+            label={t(`account.theme.${preference}`)}
+            isSelected={preference === selectedPreference}
+            onPress={() => theme.setValue(preference)}
+          />
+        ))}
+      </Card>
+    );
+  }
   return (
     <Card role="radiogroup" aria-label={t('account.theme.title')} className="flex-row gap-2">
       {THEME_OPTIONS.map(({ preference, schemes }) => {

@@ -4,6 +4,7 @@ import type { Schemas } from '../../api/types';
 import { Card } from '../../components/Card';
 import { SkeletonShape } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormat } from '../../i18n/useFormat';
 
 const COUNT_COLUMNS = [
@@ -25,11 +26,16 @@ function AttendanceBar({ reserved = 0, checkedIn = 0, exited = 0 }) {
 export function AttendeeCountsCard({ counts }: { counts: Schemas['AttendeeCounts'] | undefined }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const isLargeText = useIsLargeText();
   return (
     <Card className="mb-3 gap-3">
-      <View className="flex-row gap-2">
+      <View className={isLargeText ? 'flex-col' : 'flex-row gap-2'}>
         {COUNT_COLUMNS.map(({ name, color }) => (
-          <View key={name} accessible className="flex-1">
+          <View
+            key={name}
+            accessible
+            className={isLargeText ? 'flex-row flex-wrap items-center gap-x-3' : 'flex-1'}
+          >
             {counts ? (
               <Text variant="title" color={color} isTabular numberOfLines={1} adjustsFontSizeToFit>
                 {formatNumber(counts[name])}

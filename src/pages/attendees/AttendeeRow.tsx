@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { TouchableCard } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { Icon } from '../../components/Icon';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
@@ -14,7 +15,9 @@ interface AttendeeRowProps {
 export function AttendeeRow({ attendee, onPress }: AttendeeRowProps) {
   return (
     <TouchableCard className="flex-row gap-3" onPress={onPress}>
-      <Monogram name={attendee.name} shape="circle" size={44} />
+      <Decoration>
+        <Monogram name={attendee.name} shape="circle" size={44} />
+      </Decoration>
       <View className="flex-1 gap-2">
         <View>
           <Text variant="label" numberOfLines={2}>

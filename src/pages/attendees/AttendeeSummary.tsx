@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
+import { Decoration } from '../../components/Decoration';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
 import { getJapanTime } from '../../i18n/japanTime';
@@ -17,7 +18,9 @@ export function AttendeeSummary({ attendee, actions }: AttendeeSummaryProps) {
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <Monogram name={attendee.name} shape="circle" size={56} />
+        <Decoration>
+          <Monogram name={attendee.name} shape="circle" size={56} />
+        </Decoration>
         <View className="flex-1">
           <Text role="heading" variant="heading">
             {attendee.name}

@@ -45,7 +45,7 @@ export function NoFairToday({ exhibits, today }: NoFairTodayProps) {
                 tone={FAIR_FORMAT_TONES[fair.format]}
                 title={formatFairLabel(fair)}
                 subtitle={fair.venueName}
-                trailing={<Badge label={boothNo} />}
+                value={<Badge label={boothNo} />}
               />
             ))}
           </RowGroup>

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { getFailureCode } from '../../api/errors';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { IconTile } from '../../components/IconTile';
 import { Reveal } from '../../components/Reveal';
 import { Text } from '../../components/Text';
@@ -36,7 +37,9 @@ function OutcomeCard({ icon, title, message, action }: OutcomeCardProps) {
     <Reveal>
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
-          <IconTile icon={icon} tone="warning" size={48} />
+          <Decoration>
+            <IconTile icon={icon} tone="warning" size={48} />
+          </Decoration>
           <Text role="heading" variant="heading" className="flex-1">
             {title}
           </Text>

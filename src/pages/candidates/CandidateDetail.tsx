@@ -4,6 +4,7 @@ import type { Schemas } from '../../api/types';
 import { Banner, FailureBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Footer } from '../../components/Footer';
 import { Monogram } from '../../components/Monogram';
@@ -31,7 +32,9 @@ export function CandidateDetail({ candidate, onRefresh }: CandidateDetailProps) 
       <ScrollContent onRefresh={onRefresh}>
         <Card className="gap-4">
           <View accessible className="flex-row items-center gap-3">
-            <Monogram name={profile.name} shape="circle" size={56} />
+            <Decoration>
+              <Monogram name={profile.name} shape="circle" size={56} />
+            </Decoration>
             <View className="flex-1">
               <Text variant="heading">{profile.name}</Text>
               <Text variant="caption" color="secondary">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -19,11 +20,13 @@ export function CandidateRow({ candidate }: { candidate: Schemas['Candidate'] })
       onPress={() => navigation.navigate('CandidateDetail', { interviewId })}
       className="flex-row gap-3"
     >
-      <Monogram name={profile.name} shape="circle" size={44} />
+      <Decoration>
+        <Monogram name={profile.name} shape="circle" size={44} />
+      </Decoration>
       <View className="flex-1 items-start gap-2">
         <View className="self-stretch">
-          <View className="flex-row gap-2">
-            <Text variant="label" numberOfLines={2} className="flex-1">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="label" numberOfLines={2} className="shrink">
               {profile.name}
             </Text>
             <Text variant="caption" color="secondary" isTabular>

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../services/services';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { useCacheCandidate } from './useCandidates';
@@ -14,6 +15,7 @@ import { useCacheCandidate } from './useCandidates';
 /** Shows a chosen status at once, and returns to the stored one if saving fails. */
 export function StatusPicker({ candidate }: { candidate: Schemas['Candidate'] }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { api } = useServices();
   const getFailureMessage = useFailureMessage();
   const { interviewId } = candidate;
@@ -41,7 +43,7 @@ export function StatusPicker({ candidate }: { candidate: Schemas['Candidate'] })
             role="radio"
             aria-checked={isSelected}
             onPress={() => mutation.mutate({ params: { path: { interviewId } }, body: { status } })}
-            containerClassName="min-w-[48.5%]"
+            containerClassName={isLargeText ? 'w-full' : 'min-w-[48.5%]'}
             className={`min-h-[44px] flex-row items-center gap-2 rounded-chip border px-3 py-2 ${isSelected ? 'border-primary bg-primary-tint' : 'border-field bg-field'}`}
           >
             <Icon

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Card } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -19,7 +20,9 @@ export function PrivacyCard({ conversation: { alias, companyName } }: Props) {
   return (
     <Card className="mx-5 mb-3 gap-2">
       <View className="flex-row items-center gap-3">
-        <IconTile icon="shield" tone="teal" />
+        <Decoration>
+          <IconTile icon="shield" tone="teal" />
+        </Decoration>
         <Text variant="label" className="flex-1">
           {t(`chat.intro.${role}Title`)}
         </Text>

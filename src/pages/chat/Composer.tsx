@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CONSTRAINTS } from '../../api/constraints';
+import { FieldMessage } from '../../components/Field';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { BareTextInput, LengthCounter } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
@@ -42,11 +42,14 @@ export function Composer({ conversationId }: { conversationId: string }) {
   return (
     <>
       {length >= COUNTER_THRESHOLD && (
-        <View className="flex-row justify-between gap-3 px-1">
-          <Text variant="caption" color="danger" aria-live="polite" className="flex-1">
-            {isTooLong && t('common.tooLong', { maxLength: formatNumber(MAX_LENGTH) })}
-          </Text>
-          <LengthCounter value={text} limit={MAX_LENGTH} />
+        <View className="px-1">
+          <FieldMessage
+            isError
+            message={
+              isTooLong ? t('common.tooLong', { maxLength: formatNumber(MAX_LENGTH) }) : undefined
+            }
+            counter={<LengthCounter value={text} limit={MAX_LENGTH} />}
+          />
         </View>
       )}
       <View className="flex-row items-end gap-3">

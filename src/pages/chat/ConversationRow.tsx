@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge, CountBadge, type BadgeProps } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useServerTime';
 import { useFormat } from '../../i18n/useFormat';
@@ -73,10 +74,13 @@ export function ConversationRow({ conversation, onPress }: ConversationRowProps)
       onPress={onPress}
       className="flex-row gap-3"
     >
-      <CounterpartAvatar conversation={conversation} />
+      <Decoration>
+        <CounterpartAvatar conversation={conversation} />
+      </Decoration>
       <View className="flex-1 justify-center gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        {/* The time moves to a line of its own rather than shorten the name. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label" numberOfLines={2} className="shrink">
             {name}
           </Text>
           <Text

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
+import { Decoration } from '../../components/Decoration';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
@@ -28,9 +29,11 @@ export function CompanyIntroduction({ company, exhibit }: CompanyIntroductionPro
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
-        <View className="rounded-card bg-surface p-[3px]">
-          <Monogram name={company.name} size={60} />
-        </View>
+        <Decoration>
+          <View className="rounded-card bg-surface p-[3px]">
+            <Monogram name={company.name} size={60} />
+          </View>
+        </Decoration>
         <View className="flex-1">
           {language === 'ja' && (
             <Text variant="badge" color="secondary">

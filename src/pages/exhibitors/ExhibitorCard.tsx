@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Divider, TouchableCard } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { Icon } from '../../components/Icon';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
@@ -67,7 +68,9 @@ export const ExhibitorCard = memo(function ExhibitorCard({
         onPress={() => navigation.navigate('CompanyDetail', { companyId: company.id, fairId })}
       >
         <View className="flex-row items-center gap-3 pr-8">
-          <Monogram name={company.name} />
+          <Decoration>
+            <Monogram name={company.name} />
+          </Decoration>
           <View className="flex-1">
             <Text variant="label" numberOfLines={3}>
               {company.name}

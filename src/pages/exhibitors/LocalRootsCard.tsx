@@ -3,16 +3,13 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
+import { FigureRow, type Figure } from '../../components/FigureRow';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useServerTime';
 import { useFormat } from '../../i18n/useFormat';
 import { useCompanyFormat } from './useCompanyFormat';
-
-interface Figure {
-  value: string;
-  label: string;
-}
 
 /** Returns the figures that the company has stated, which may be none. */
 function useFigures(company: Schemas['Company']): Figure[] {
@@ -59,7 +56,9 @@ export function LocalRootsCard({ company, jobPostings }: Schemas['CompanyDetail'
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon="house" />
+        <Decoration>
+          <IconTile icon="house" />
+        </Decoration>
         <View className="flex-1">
           <Text role="heading" variant="label">
             {t('exhibitors.roots.title')}
@@ -69,22 +68,7 @@ export function LocalRootsCard({ company, jobPostings }: Schemas['CompanyDetail'
           </Text>
         </View>
       </View>
-      {figures.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {figures.map(({ value, label }) => (
-            <View
-              key={label}
-              accessible
-              className="min-w-[72px] flex-1 items-center rounded-control bg-field px-1 py-2.5"
-            >
-              <Text variant="heading">{value}</Text>
-              <Text variant="caption" color="secondary" className="text-center">
-                {label}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {figures.length > 0 && <FigureRow figures={figures} />}
       {hasPolicy && (
         <View className="flex-row flex-wrap gap-1.5">
           {company.hasNoRelocation && (

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MAX_NOTE_LENGTH, type NoteEditor } from './useNoteEditor';
 import { useSavedCompanies } from './useSavedCompanies';
 
@@ -72,23 +73,25 @@ export function NoteCard({ editor }: { editor: NoteEditor }) {
 export function NoteActions({ editor }: { editor: NoteEditor }) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isLargeText = useIsLargeText();
+  const buttonClassName = isLargeText ? 'grow' : 'flex-1';
 
   return (
     <>
       <FailureBanner error={editor.error} />
-      <View className="flex-row gap-3">
+      <View className={`flex-row gap-3 ${isLargeText ? 'flex-wrap' : 'flex-nowrap'}`}>
         <Button
           label={t('common.cancel')}
           variant="secondary"
-          containerClassName="flex-1"
-          isStretched
+          containerClassName={buttonClassName}
+          isStretched={!isLargeText}
           isDisabled={editor.isSaving}
           onPress={editor.hasChanges ? () => setIsConfirmingDiscard(true) : editor.closeEditor}
         />
         <Button
           label={t('exhibitors.note.save')}
-          containerClassName="flex-1"
-          isStretched
+          containerClassName={buttonClassName}
+          isStretched={!isLargeText}
           isBusy={editor.isSaving}
           isDisabled={editor.isTooLong}
           onPress={editor.hasChanges ? editor.saveDraft : editor.closeEditor}

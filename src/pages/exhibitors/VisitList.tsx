@@ -7,6 +7,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useVisitList, type Visit } from './useVisitList';
 
 export function describeVisit({ boothNo, companyName, isMet }: Visit, t: TFunction): string {
@@ -37,6 +38,7 @@ export function VisitListTitle({ visits }: { visits: Visit[] }) {
 
 function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { companyName, boothNo, note, isMet } = visit;
 
   return (
@@ -54,7 +56,11 @@ function VisitRow({ visit, onPress }: { visit: Visit; onPress(): void }) {
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="label" color={isMet ? 'secondary' : 'foreground'} numberOfLines={2}>
+        <Text
+          variant="label"
+          color={isMet ? 'secondary' : 'foreground'}
+          numberOfLines={isLargeText ? 4 : 2}
+        >
           {companyName}
         </Text>
         {note !== null && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ChipRow } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -9,6 +9,8 @@ import { shortenCompanyName } from './companyName';
 import { useVisitList } from './useVisitList';
 import { describeVisit, VisitListTitle, VisitMark } from './VisitList';
 
+const MAX_NAME_WIDTH = 96;
+
 /**
  * The visit list as one scrolling row. Its height does not depend on the number of visits, so that
  * saving a company does not move the cards below it.
@@ -17,6 +19,7 @@ export function VisitStrip({ fairId }: { fairId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const visits = useVisitList(fairId);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View className="gap-2">
@@ -40,7 +43,7 @@ export function VisitStrip({ fairId }: { fairId: string }) {
               className="min-h-[52px] flex-row items-center gap-2 rounded-control bg-surface py-1 pl-2.5 pr-3.5"
             >
               <VisitMark isMet={visit.isMet} />
-              <View className="max-w-[96px]">
+              <View style={{ maxWidth: MAX_NAME_WIDTH * fontScale }}>
                 <Text variant="captionBold">{visit.boothNo}</Text>
                 <Text variant="caption" color="secondary" numberOfLines={1}>
                   {shortenCompanyName(visit.companyName)}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useToday } from '../../hooks/useServerTime';
 import { countDaysBetween } from '../../i18n/japanTime';
 import { useFormat } from '../../i18n/useFormat';
@@ -49,6 +50,7 @@ interface FairSummaryProps {
 export function FairSummary({ fair, extraBadge, trailing }: FairSummaryProps) {
   const { formatDate, formatHours } = useFormat();
   const stage = useFairStage(fair);
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="gap-1">
@@ -62,8 +64,8 @@ export function FairSummary({ fair, extraBadge, trailing }: FairSummaryProps) {
       <Text variant="display" color="white">
         {formatDate(fair.date)}
       </Text>
-      <View className="flex-row items-end gap-3">
-        <View className="flex-1 gap-1">
+      <View className={`gap-3 ${isLargeText ? 'items-start' : 'flex-row items-end'}`}>
+        <View className={`gap-1 ${isLargeText ? 'self-stretch' : 'flex-1'}`}>
           <FactLine icon="location" text={fair.venueName} />
           <FactLine icon="clock" text={formatHours(fair)} />
         </View>

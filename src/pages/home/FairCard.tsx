@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { TouchableCard } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormat } from '../../i18n/useFormat';
 import { FAIR_FORMAT_TONES, TONES } from '../../theme/tokens';
 import { FairBadges } from '../fairs/FairBadges';
@@ -13,6 +15,7 @@ export function FairCard({ fair, isNearest }: { fair: Schemas['Fair']; isNearest
   const { t } = useTranslation();
   const { formatDate, formatHours } = useFormat();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const isCancelled = fair.status === 'cancelled';
   const { color, tintClassName } = TONES[isCancelled ? 'neutral' : FAIR_FORMAT_TONES[fair.format]];
 
@@ -20,9 +23,11 @@ export function FairCard({ fair, isNearest }: { fair: Schemas['Fair']; isNearest
     <TouchableCard
       accessibilityHint={t('home.openFairHint')}
       onPress={() => navigation.navigate('FairDetail', { fairId: fair.id })}
-      className="flex-row items-center gap-3"
+      className={`gap-3 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}
     >
-      <View className={`min-w-[52px] items-center rounded-chip px-1.5 py-2 ${tintClassName}`}>
+      <View
+        className={`items-center rounded-chip ${tintClassName} ${isLargeText ? 'flex-row gap-2 px-3' : 'min-w-[52px] px-1.5 py-2'}`}
+      >
         <Text variant="badge" color={color}>
           {formatDate(fair.date, 'month').toUpperCase()}
         </Text>
@@ -30,7 +35,7 @@ export function FairCard({ fair, isNearest }: { fair: Schemas['Fair']; isNearest
           {formatDate(fair.date, 'day')}
         </Text>
       </View>
-      <View className="flex-1">
+      <View className={isLargeText ? 'self-stretch' : 'flex-1'}>
         <View className="mb-1 flex-row flex-wrap gap-1.5">
           <FairBadges fair={fair} />
         </View>
@@ -51,7 +56,9 @@ export function FairCard({ fair, isNearest }: { fair: Schemas['Fair']; isNearest
           )}
         </View>
       </View>
-      <Icon name="chevronRight" size={16} color="secondary" />
+      <Decoration>
+        <Icon name="chevronRight" size={16} color="secondary" />
+      </Decoration>
     </TouchableCard>
   );
 }

@@ -6,6 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { CHECK_IN_POINTS, getGiftProgress } from '../../domain/points';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormat } from '../../i18n/useFormat';
 import type { IconName } from '../../theme/icons';
 import type { Tone } from '../../theme/tokens';
@@ -22,8 +23,13 @@ interface TileProps {
 }
 
 function Tile({ icon, tone, title, caption, onPress }: TileProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <TouchableCard containerClassName="flex-1" isStretched onPress={onPress}>
+    <TouchableCard
+      containerClassName={isLargeText ? '' : 'flex-1'}
+      isStretched={!isLargeText}
+      onPress={onPress}
+    >
       <IconTile icon={icon} tone={tone} />
       <Text variant="heading" isTabular className="mt-2.5">
         {title}
@@ -63,9 +69,10 @@ export function FairTiles({ fair }: { fair: Schemas['Fair'] }) {
   const savedCount = useVisitList(fair.id).length;
   const pointsCaption = usePointsCaption(fair);
   const publishingNotice = usePublishingNotice(fair);
+  const isLargeText = useIsLargeText();
 
   return (
-    <View className="flex-row gap-3">
+    <View className={`gap-3 ${isLargeText ? 'flex-col' : 'flex-row'}`}>
       <Tile
         icon="gift"
         tone="primary"

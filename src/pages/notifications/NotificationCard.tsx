@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { TouchableCard } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
@@ -29,7 +30,9 @@ export function NotificationCard({ notification, today, onPress }: NotificationC
 
   return (
     <TouchableCard className="flex-row gap-3" disabled={!onPress} onPress={onPress}>
-      <IconTile {...KIND_STYLES[kind]} />
+      <Decoration>
+        <IconTile {...KIND_STYLES[kind]} />
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <Text variant="label">{t(`notifications.kinds.${kind}`)}</Text>
         <Text variant="caption" color="secondary">
@@ -38,7 +41,7 @@ export function NotificationCard({ notification, today, onPress }: NotificationC
         <Text variant="caption" color="secondary">
           {fair.venueName}
         </Text>
-        <View className="mt-1.5 min-h-[24px] flex-row items-center justify-between gap-2">
+        <View className="mt-1.5 min-h-[24px] flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="caption" color="secondary" isTabular>
             {formatTimestamp(createdAt, today)}
           </Text>

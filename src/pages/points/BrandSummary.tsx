@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
+import { Decoration } from '../../components/Decoration';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
 import { countUnitsByBrand } from '../../domain/points';
@@ -11,7 +12,9 @@ export function BrandSummary({ brands }: { brands: Schemas['GiftBrand'][] }) {
     <View className="gap-2 rounded-control bg-field p-3">
       {countUnitsByBrand(brands).map(({ brand, unitCount }) => (
         <View key={brand.id} accessible className="flex-row items-center gap-3">
-          <Monogram name={brand.name} size={30} />
+          <Decoration>
+            <Monogram name={brand.name} size={30} />
+          </Decoration>
           <Text className="flex-1">{brand.name}</Text>
           <Text variant="label" isTabular>
             × {unitCount}

@@ -16,14 +16,14 @@ export function EarningGuide() {
           tone="teal"
           title={t('points.guide.checkIn')}
           subtitle={t('points.guide.checkInDetail')}
-          trailing={<Badge tone="success" label={`+${CHECK_IN_POINTS}`} />}
+          value={<Badge tone="success" label={`+${CHECK_IN_POINTS}`} />}
         />
         <ListRow
           icon="buildings"
           tone="success"
           title={t('points.guide.interview')}
           subtitle={t('points.guide.interviewDetail')}
-          trailing={<Badge tone="success" label={`+${INTERVIEW_POINTS}`} />}
+          value={<Badge tone="success" label={`+${INTERVIEW_POINTS}`} />}
         />
         <ListRow
           icon="gift"

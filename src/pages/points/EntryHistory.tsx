@@ -34,7 +34,7 @@ function EntryRow({ entry, today }: { entry: PointEntry; today: string }) {
       {...APPEARANCES[reason]}
       title={company?.name ?? label}
       subtitle={company ? `${label} · ${time}` : time}
-      trailing={
+      value={
         <Text variant="label" color={amount > 0 ? 'success' : 'secondary'} isTabular>
           {`${amount > 0 ? '+' : '−'}${formatNumber(Math.abs(amount))}`}
         </Text>

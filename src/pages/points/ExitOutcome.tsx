@@ -52,7 +52,7 @@ export function ExitOutcome({ state, confirmedAt, redemption, onExitAgain }: Exi
           <ListRow
             icon="star"
             title={t('points.exit.remainingBalance')}
-            trailing={<Text isTabular>{t('points.pointCount', { points: state.balance })}</Text>}
+            value={<Text isTabular>{t('points.pointCount', { points: state.balance })}</Text>}
           />
         </RowGroup>
         {state.canEarnPoints && (

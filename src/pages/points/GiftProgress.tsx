@@ -32,7 +32,7 @@ export function AwardRow({ balance, awardedPoints }: { balance: number; awardedP
           ? t('points.giftJustEarned')
           : t('points.missingCompanies', { count: missingInterviewCount })
       }
-      trailing={<Badge tone="success" label={`+${awardedPoints}`} />}
+      value={<Badge tone="success" label={`+${awardedPoints}`} />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Decoration } from '../../components/Decoration';
 import { IconButton } from '../../components/IconButton';
 import { Monogram } from '../../components/Monogram';
 import { Text } from '../../components/Text';
@@ -57,7 +58,9 @@ export function RedemptionCard({ redemption }: { redemption: Schemas['GiftRedemp
       {brands.map(({ name }, unitIndex) => (
         <View key={unitIndex} className="gap-2">
           <View className="flex-row items-center gap-3">
-            <Monogram name={name} size={36} />
+            <Decoration>
+              <Monogram name={name} size={36} />
+            </Decoration>
             <View className="flex-1">
               <Text variant="label">{name}</Text>
               {status !== 'issued' && (

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ScanSignals } from './scanSignals';
 
@@ -23,12 +24,13 @@ export function ResultHeading({
   time,
 }: ResultHeadingProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = signals.colors.text;
   const announcement = `${title} ${attendeeName ?? ''}`;
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
-    <View className="min-h-[44px] flex-row items-center gap-3">
+    <View className="min-h-[44px] flex-row flex-wrap items-center gap-x-3">
       {signals.icon ? (
         <Icon name={signals.icon} size={42} color={color} isFilled />
       ) : (
@@ -38,7 +40,7 @@ export function ResultHeading({
         {title}
       </Text>
       {time !== undefined && (
-        <Text variant="label" color={color} isTabular>
+        <Text variant="label" color={color} isTabular className={isLargeText ? 'w-full' : ''}>
           {time}
         </Text>
       )}

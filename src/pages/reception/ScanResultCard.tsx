@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getJapanTime } from '../../i18n/japanTime';
 import { ResultHeading } from './ResultHeading';
 import { getOwnAttendee, getScanState, type Scan } from './scans';
@@ -24,11 +25,13 @@ export function ScanResultCard({
 }: ScanResultCardProps) {
   const { t } = useTranslation();
   const { title, message } = useScanText(scan);
+  const isLargeText = useIsLargeText();
   const state = getScanState(scan);
   const signals = SCAN_SIGNALS[state];
   const { background, text: color } = signals.colors;
   const attendee = scan.outcome?.attendee;
   const ownAttendee = getOwnAttendee(scan);
+  const nameLineCount = isLargeText ? 4 : 2;
 
   return (
     <View className="gap-3 rounded-card p-4" style={{ backgroundColor: background }}>
@@ -42,10 +45,10 @@ export function ScanResultCard({
       {attendee && (
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
-            <Text variant="title" color={color} numberOfLines={2}>
+            <Text variant="title" color={color} numberOfLines={nameLineCount}>
               {attendee.name}
             </Text>
-            <Text color={color} numberOfLines={2}>
+            <Text color={color} numberOfLines={nameLineCount}>
               {attendee.nameKana}
             </Text>
           </View>
