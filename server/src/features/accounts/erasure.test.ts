@@ -64,6 +64,8 @@ test("finds an active seeker's personal text in every column that stores it", as
   await createActiveSeeker(server);
 
   expect(await searchAllColumns(server, PERSONAL_TEXTS)).toEqual([
+    'attendee_search_keys.key',
+    'attendee_search_keys.previous_key',
     'chat_reports.reason',
     'interviews.profile_snapshot',
     'interviews.recruiter_note',
@@ -73,6 +75,7 @@ test("finds an active seeker's personal text in every column that stores it", as
     'profiles.name_kana',
     'profiles.search_key',
     'reservations.note',
+    'reservations.sort_name',
     'saved_companies.note',
     'sign_in_codes.email',
     'users.email',

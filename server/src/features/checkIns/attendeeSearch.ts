@@ -1,11 +1,15 @@
 import { queryRows, type Database } from '../../db/query.ts';
 import { createPage, type Page } from '../../http/pagination.ts';
 import { toSearchKey } from '../../text/normalize.ts';
-import { toShortCodePrefix } from '../../tokens/shortCode.ts';
 import { LISTED_ATTENDEE_COLUMNS } from './attendeeQueries.ts';
 import { formatAttendeeCursor, type AttendeeSearch, type ListedAttendee } from './schemas.ts';
 
 const PAGE_SIZE = 50;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const LAST_CODE_POINT = '\u{10FFFF}';
+
+// In a reservation number or an address, Japanese keyboards type the hyphen as ー or as a dash.
+const HYPHEN_VARIANTS = /(?<=[a-z0-9])[\u2010-\u2015\u2212ー]/g;
 
 const FILTER_CONDITIONS = {
   all: 'true',
@@ -14,53 +18,65 @@ const FILTER_CONDITIONS = {
   with_question: "note <> ''",
 };
 
-// $1 is the fair's id, $4 the search key and $5 the start of a reservation number. Each of the three
-// lookups has an index. Addresses and numbers are ASCII, so chr(127) ends the range of a prefix.
-// Sorting here lets the join with the reservations stop after one page.
-const MATCHING_PROFILES = `(
-  SELECT DISTINCT ON (name_kana, user_id) user_id, name, name_kana FROM (
-    SELECT user_id, name, name_kana FROM profiles
-    WHERE string_to_array(search_key, NULL) @> string_to_array($4, NULL)
-      AND strpos(search_key, $4) > 0
-    UNION ALL
-    SELECT user_id, name, name_kana FROM profiles JOIN users ON users.id = user_id
-    WHERE email BETWEEN $4 AND $4 || chr(127)
-    UNION ALL
-    SELECT user_id, name, name_kana FROM profiles JOIN reservations USING (user_id)
-    WHERE fair_id = $1 AND number BETWEEN $5 AND $5 || chr(127)
-  ) AS matches
-  ORDER BY name_kana, user_id
-) AS profiles`;
+// The keys from $2 to $3 start with the term. Of those of one reservation, only the first passes.
+const IS_FIRST_MATCH = 'key BETWEEN $2 AND $3 AND NOT starts_with(previous_key, $2)';
+
+function selectAttendees(
+  database: Database,
+  fairId: string,
+  { filter = 'all', cursor }: AttendeeSearch,
+) {
+  return queryRows<ListedAttendee>(
+    database,
+    `SELECT ${LISTED_ATTENDEE_COLUMNS} FROM reservations JOIN profiles USING (user_id)
+     WHERE fair_id = $1 AND status <> 'cancelled' AND ${FILTER_CONDITIONS[filter]}
+       AND (sort_name, id) > ($2, $3)
+     ORDER BY sort_name, id LIMIT ${PAGE_SIZE + 1}`,
+    [fairId, cursor?.nameKana ?? '', cursor?.reservationId ?? NIL_UUID],
+  );
+}
+
+function selectMatchingAttendees(
+  database: Database,
+  fairId: string,
+  searchKey: string,
+  { filter = 'all', cursor }: AttendeeSearch,
+) {
+  // The cursor's key is looked up because it can be an address, which staff must not receive.
+  // LIMIT 1 keeps the planner from joining all matches before it takes the first page.
+  return queryRows<ListedAttendee>(
+    database,
+    `SELECT attendee.* FROM attendee_search_keys, LATERAL (
+       SELECT ${LISTED_ATTENDEE_COLUMNS} FROM reservations JOIN profiles USING (user_id)
+       WHERE id = reservation_id AND ${FILTER_CONDITIONS[filter]} LIMIT 1
+     ) AS attendee
+     WHERE fair_id = $1 AND ${IS_FIRST_MATCH} AND (key, reservation_id) > (
+       coalesce((SELECT key FROM attendee_search_keys
+                 WHERE reservation_id = $4 AND ${IS_FIRST_MATCH}), $2), $4)
+     ORDER BY key, reservation_id LIMIT ${PAGE_SIZE + 1}`,
+    [fairId, searchKey, searchKey + LAST_CODE_POINT, cursor?.reservationId ?? NIL_UUID],
+  );
+}
+
+function compareNameKana(first: ListedAttendee, second: ListedAttendee): number {
+  if (first.nameKana === second.nameKana) return 0;
+  return first.nameKana < second.nameKana ? -1 : 1;
+}
 
 /**
  * Lists attendees in kana order. `term` matches any part of a name, or the start of an e-mail
- * address or a reservation number. A cancelled reservation appears only as a match of `term`.
+ * address or a reservation number. Its matches are split into pages in the order of the matched
+ * text, so kana order holds within each page. A cancelled reservation appears only as a match.
  */
 export async function searchAttendees(
   database: Database,
   fairId: string,
-  { term = '', filter = 'all', cursor }: AttendeeSearch,
+  search: AttendeeSearch,
 ): Promise<Page<ListedAttendee>> {
-  const searchKey = toSearchKey(term);
-  const scope = searchKey
-    ? {
-        profiles: MATCHING_PROFILES,
-        condition: 'true',
-        values: [searchKey, toShortCodePrefix(searchKey)],
-      }
-    : { profiles: 'profiles', condition: "status <> 'cancelled'", values: [] };
-
-  // The cursor names a reservation because staff must not receive a seeker's user id.
-  const rows = await queryRows<ListedAttendee>(
-    database,
-    `SELECT ${LISTED_ATTENDEE_COLUMNS}
-     FROM ${scope.profiles} JOIN reservations USING (user_id)
-     WHERE fair_id = $1 AND ${scope.condition} AND ${FILTER_CONDITIONS[filter]}
-       AND name_kana >= $2
-       AND (name_kana > $2 OR profiles.user_id > (SELECT user_id FROM reservations WHERE id = $3))
-     ORDER BY name_kana, profiles.user_id
-     LIMIT ${PAGE_SIZE + 1}`,
-    [fairId, cursor?.nameKana ?? '', cursor?.reservationId, ...scope.values],
-  );
-  return createPage(rows, PAGE_SIZE, formatAttendeeCursor);
+  const searchKey = toSearchKey(search.term ?? '').replace(HYPHEN_VARIANTS, '-');
+  const rows = searchKey
+    ? await selectMatchingAttendees(database, fairId, searchKey, search)
+    : await selectAttendees(database, fairId, search);
+  const { items, nextCursor } = createPage(rows, PAGE_SIZE, formatAttendeeCursor);
+  return { items: items.sort(compareNameKana), nextCursor };
 }

@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { createCheckedInReservation, createReservation } from '../../../test/fixtures/fairs.ts';
 import { createReception, createRecordedExit } from '../../../test/fixtures/reception.ts';
 import { createSeeker } from '../../../test/fixtures/users.ts';
+import { sendDuringUpdate } from '../../../test/locks.ts';
 import { test } from '../../../test/test.ts';
 import type { TestServer } from '../../../test/testServer.ts';
 import { changeFairStatus } from '../fairs/lifecycle.ts';
@@ -125,6 +126,71 @@ describe('the lookup', () => {
 
     const ids = [...firstPage.items, ...lastPage.items].map(({ reservationId }) => reservationId);
     expect([ids.length, new Set(ids).size, lastPage.nextCursor]).toEqual([60, 60, null]);
+  });
+
+  test('lists the matches of a term in kana order', async ({ server }) => {
+    const { fair, findNames } = await createLookup(server);
+    const seeker = await createSeeker(server, { name: '髙橋 颯', nameKana: 'タカハシ ソウ' });
+    await createReservation(server, seeker, fair);
+
+    expect(await findNames({ term: '髙橋' })).toEqual(['髙橋 颯', '髙橋 蓮']);
+  });
+
+  test('pages through attendees that match twice without a gap or a repeat', async ({ server }) => {
+    const { fair, searchAttendees } = await createLookup(server);
+    for (let index = 0; index < 60; index += 1) {
+      const email = `kondo${index}@example.test`;
+      const seeker = await createSeeker(server, { name: `Kondo ${59 - index}` }, { email });
+      await createReservation(server, seeker, fair);
+    }
+
+    const firstPage = (await searchAttendees({ term: 'kondo' })).body;
+    const lastPage = (await searchAttendees({ term: 'kondo', cursor: firstPage.nextCursor })).body;
+
+    const ids = [...firstPage.items, ...lastPage.items].map(({ reservationId }) => reservationId);
+    expect([ids.length, new Set(ids).size, lastPage.nextCursor]).toEqual([60, 60, null]);
+  });
+
+  test('finds a renamed attendee by the new name only', async ({ server }) => {
+    const { seeker, findNames } = await createLookup(server);
+
+    await seeker.api.put('/me/profile', { ...seeker.profile, name: 'Haruka Aoki' });
+
+    expect(await findNames({ term: 'aoki' })).toEqual(['Haruka Aoki']);
+    expect(await findNames({ term: 'mizuno' })).toEqual([]);
+  });
+
+  test('moves a renamed attendee to the page of the new kana name', async ({ server }) => {
+    const { fair, seeker, findNames } = await createLookup(server);
+    for (let index = 0; index < 50; index += 1) {
+      await createReservation(server, await createSeeker(server, { nameKana: 'サトウ' }), fair);
+    }
+
+    await seeker.api.put('/me/profile', { ...seeker.profile, name: '青木', nameKana: 'アオキ' });
+
+    expect((await findNames({}))[0]).toBe('青木');
+  });
+
+  test('finds a reservation by a name that changed while it was made', async ({ server }) => {
+    const { fair, findNames } = await createLookup(server);
+    const seeker = await createSeeker(server, { name: 'Yui Kondo' });
+
+    await sendDuringUpdate(
+      server,
+      "UPDATE profiles SET name = 'Yui Aoki', search_key = 'yuiaoki' WHERE name = 'Yui Kondo'",
+      () => seeker.api.put(`/fairs/${fair.id}/reservation`, {}),
+    );
+
+    expect(await findNames({ term: 'aoki' })).toEqual(['Yui Aoki']);
+  });
+
+  test('finds a name that normalization makes longer than a key', async ({ server }) => {
+    const { seeker, findNames } = await createLookup(server);
+    const name = '㌖'.repeat(60);
+
+    await seeker.api.put('/me/profile', { ...seeker.profile, name });
+
+    expect(await findNames({ term: 'キロメートル' })).toEqual([name]);
   });
 
   test('refuses a NUL in the term and a malformed cursor', async ({ server }) => {

@@ -1,4 +1,5 @@
 import { queryRows, type Transaction } from '../../db/query.ts';
+import { lockUserReservations } from '../reservations/queries.ts';
 import { appendPointEntry, getBalance, POINTS_PER_GIFT } from './ledger.ts';
 
 /**
@@ -35,12 +36,7 @@ export async function voidPoints(
   userId: string,
   now: Date,
 ): Promise<void> {
-  const reservations = await queryRows<{ id: string; fairId: string }>(
-    transaction,
-    'SELECT id, fair_id AS "fairId" FROM reservations WHERE user_id = $1 ORDER BY id FOR UPDATE',
-    [userId],
-  );
-  for (const { id, fairId } of reservations) {
+  for (const { id, fairId } of await lockUserReservations(transaction, userId)) {
     const balance = await getBalance(transaction, userId, fairId);
     if (balance === 0) continue;
     await appendPointEntry(transaction, {

@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import { runTransaction } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { allowRoles } from '../../http/access.ts';
 import { describeJsonBody, describeJsonResponse } from '../../http/contract.ts';
@@ -6,6 +7,7 @@ import { ApiError } from '../../http/errors.ts';
 import type { HttpApp } from '../../http/httpApp.ts';
 import { getJapanDate } from '../../time/japanTime.ts';
 import { getUser, UserSchema } from '../accounts/currentUser.ts';
+import { lockUserReservations } from '../reservations/queries.ts';
 import { upsertProfile } from './queries.ts';
 import { ProfileInputSchema, SeekerAgeSchema } from './schemas.ts';
 
@@ -37,7 +39,12 @@ export function registerProfileRoutes(app: HttpApp, dependencies: Dependencies):
       const input = context.req.valid('json');
       const now = clock.now();
       validateBirthYear(input.birthYear, now);
-      await upsertProfile(pool, userId, { ...input, education: input.education || null }, now);
+      const profile = { ...input, education: input.education || null };
+      await runTransaction(pool, async (transaction) => {
+        // A trigger copies a new name to the reservations, which come first in the lock order.
+        await lockUserReservations(transaction, userId);
+        await upsertProfile(transaction, userId, profile, now);
+      });
       return context.json(await getUser(pool, userId), 200);
     },
   );

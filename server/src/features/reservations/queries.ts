@@ -31,6 +31,15 @@ export function lockReservation(transaction: Transaction, { userId, fairId }: Re
   );
 }
 
+/** Locks all of the user's reservations, for a change that affects each of them. */
+export function lockUserReservations(transaction: Transaction, userId: string) {
+  return queryRows<{ id: string; fairId: string }>(
+    transaction,
+    'SELECT id, fair_id AS "fairId" FROM reservations WHERE user_id = $1 ORDER BY id FOR UPDATE',
+    [userId],
+  );
+}
+
 /** Inserts nothing if the user has a reservation for the fair, or if `number` is taken there. */
 export async function insertReservation(
   transaction: Transaction,
