@@ -118,6 +118,7 @@ export const ROUTE_TABLE: RouteRow[] = [
 
   ['GET /fairs/{fairId}/points', allowSeekers()],
   ['GET /fairs/{fairId}/exit', allowSeekers()],
+  ['POST /fairs/{fairId}/exit', allowSeekers()],
   ['PUT /fairs/{fairId}/exit-request', allowOwnSeeker(200, 409), provideBody({ brands: [] })],
   ['GET /exit-requests/{exitRequestId}/token', allowOwnSeeker()],
   ['POST /exits/preview', allowStaff(), ({ tokens }) => ({ body: { token: tokens.exit } })],

@@ -22,7 +22,7 @@ export function registerAccountRoutes(app: HttpApp, dependencies: Dependencies):
       ...allowRoles(dependencies, RoleSchema.options),
       responses: describeJsonResponse(UserSchema),
     }),
-    async (context) => context.json(await getUser(dependencies.pool, context.var.user.id), 200),
+    async (context) => context.json(await getUser(dependencies, context.var.user.id), 200),
   );
 
   app.openapi(

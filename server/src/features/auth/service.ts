@@ -76,7 +76,7 @@ function consumeSignInCode(
 export async function createSignIn(dependencies: Dependencies, userId: string): Promise<SignIn> {
   return {
     token: await createSession(dependencies, userId),
-    user: await getUser(dependencies.pool, userId),
+    user: await getUser(dependencies, userId),
   };
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { createFair, createReservation } from '../../../test/fixtures/fairs.ts';
 import {
   createExitScenario,
@@ -7,8 +7,10 @@ import {
   exitFair,
   getExitState,
   getRedemptions,
+  issueGifts,
   meetCompany,
   requestExitToken,
+  type ExitScenario,
 } from '../../../test/fixtures/gifts.ts';
 import { createSeeker } from '../../../test/fixtures/users.ts';
 import { test } from '../../../test/test.ts';
@@ -91,4 +93,57 @@ test("lists none of another seeker's redemptions", async ({ server }) => {
   await exitFair(await createExitScenario(server, 500));
 
   expect(await getRedemptions(await createExitScenario(server, 300))).toEqual([]);
+});
+
+test('answers a choice of gifts with an exit token that staff accept', async ({ server }) => {
+  const scenario = await createExitScenario(server, 500);
+  const { seeker, fair, brand } = scenario;
+
+  const { body } = await seeker.api.put(`/fairs/${fair.id}/exit-request`, { brands: [brand.id] });
+
+  expect((await issueGifts(scenario, body.qrToken.token)).result).toBe('ok');
+});
+
+describe('starting the exit', () => {
+  async function startExit({ seeker, fair }: Pick<ExitScenario, 'seeker' | 'fair'>) {
+    return (await seeker.api.post(`/fairs/${fair.id}/exit`)).body;
+  }
+
+  test('returns an exit token at once with zero units', async ({ server }) => {
+    const scenario = await createExitScenario(server, 300);
+
+    const { qrToken } = await startExit(scenario);
+
+    expect((await issueGifts(scenario, qrToken.token)).result).toBe('ok');
+  });
+
+  test('requests nothing while there are gifts to choose', async ({ server }) => {
+    const scenario = await createExitScenario(server, 500);
+
+    expect(await startExit(scenario)).toMatchObject({ request: null, qrToken: null });
+  });
+
+  test('requests nothing before check-in', async ({ server }) => {
+    const [seeker, fair] = [await createSeeker(server), await createFair(server)];
+    await createReservation(server, seeker, fair);
+
+    expect(await startExit({ seeker, fair })).toMatchObject({ request: null, qrToken: null });
+  });
+
+  test('keeps an earlier choice of gifts', async ({ server }) => {
+    const scenario = await createExitScenario(server, 500);
+    await requestExitToken(scenario);
+
+    expect((await startExit(scenario)).request.brands).toEqual([scenario.brand.id]);
+  });
+
+  test('returns a recorded exit instead of requesting another', async ({ server }) => {
+    const scenario = await createExitScenario(server, 500);
+    await exitFair(scenario);
+
+    expect(await startExit(scenario)).toMatchObject({
+      request: { status: 'confirmed' },
+      qrToken: null,
+    });
+  });
 });

@@ -11,7 +11,7 @@ import {
   saveExitRequest,
   type ExitRequestRow,
 } from './exitQueries.ts';
-import type { ExitRequest, ExitState, GiftOptions } from './schemas.ts';
+import type { ExitRequest, ExitState, ExitStateWithToken, GiftOptions } from './schemas.ts';
 import { findRedemptionOfExit } from './seekerQueries.ts';
 import { findSelectionRefusal, getGiftOptions } from './selection.ts';
 
@@ -44,6 +44,26 @@ export function getExitState(
       canEarnPoints: isFairActive(fair, clock.now()),
       request: request ? await describeExitRequest(transaction, request, options) : null,
     };
+  });
+}
+
+export async function getExitStateWithToken(
+  dependencies: Dependencies,
+  key: ReservationKey,
+): Promise<ExitStateWithToken> {
+  const state = await getExitState(dependencies, key);
+  const { request } = state;
+  const isOpen = request?.status === 'open';
+  return { ...state, qrToken: isOpen ? issueQrToken(dependencies, 'exit', request.id) : null };
+}
+
+/** Creates the first exit request of a checked-in seeker who has no gift to choose. */
+export async function startExit({ pool, clock }: Dependencies, key: ReservationKey): Promise<void> {
+  await runTransaction(pool, async (transaction) => {
+    await lockReservation(transaction, key);
+    if (await findLatestExitRequest(transaction, key)) return;
+    if (findSelectionRefusal(await getGiftOptions(transaction, key), [])) return;
+    await saveExitRequest(transaction, key, [], clock.now());
   });
 }
 

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { ScannedTextSchema, TokenPurposeSchema } from '../../tokens/qrToken.ts';
+import { QrTokenSchema, ScannedTextSchema, TokenPurposeSchema } from '../../tokens/qrToken.ts';
 import { FairSchema } from '../fairs/schemas.ts';
 
 const MAX_UNIT_COUNT = 500;
@@ -79,6 +79,12 @@ export const ExitStateSchema = GiftOptionsSchema.extend({
   request: z.union([ExitRequestSchema, z.null()]),
 }).openapi('ExitState');
 export type ExitState = z.infer<typeof ExitStateSchema>;
+
+/** `qrToken` is the first exit code of an open request, so that showing it needs no other call. */
+export const ExitStateWithTokenSchema = z
+  .object({ ...ExitStateSchema.shape, qrToken: z.union([QrTokenSchema, z.null()]) })
+  .openapi('ExitStateWithToken');
+export type ExitStateWithToken = z.infer<typeof ExitStateWithTokenSchema>;
 
 /** Both are null once the seeker has deleted the account. */
 const SeekerNameSchema = z.object({ name: z.string().nullable(), nameKana: z.string().nullable() });

@@ -9,8 +9,19 @@ import {
 } from '../../http/contract.ts';
 import type { HttpApp } from '../../http/httpApp.ts';
 import { QrTokenSchema } from '../../tokens/qrToken.ts';
-import { getExitState, issueExitToken, requestExit } from './exitRequests.ts';
-import { ExitStateSchema, GiftRedemptionSchema, GiftSelectionSchema } from './schemas.ts';
+import {
+  getExitState,
+  getExitStateWithToken,
+  issueExitToken,
+  requestExit,
+  startExit,
+} from './exitRequests.ts';
+import {
+  ExitStateSchema,
+  ExitStateWithTokenSchema,
+  GiftRedemptionSchema,
+  GiftSelectionSchema,
+} from './schemas.ts';
 import { listRedemptions } from './seekerQueries.ts';
 
 export function registerSeekerGiftRoutes(app: HttpApp, dependencies: Dependencies): void {
@@ -33,17 +44,33 @@ export function registerSeekerGiftRoutes(app: HttpApp, dependencies: Dependencie
 
   app.openapi(
     createRoute({
+      method: 'post',
+      path: '/fairs/{fairId}/exit',
+      summary: 'Start the exit: with no gift to choose and no earlier request, this requests it',
+      ...seekerAccess,
+      request: { params: FairParamsSchema },
+      responses: describeJsonResponse(ExitStateWithTokenSchema),
+    }),
+    async (context) => {
+      const key = { userId: context.var.user.id, fairId: context.req.valid('param').fairId };
+      await startExit(dependencies, key);
+      return context.json(await getExitStateWithToken(dependencies, key), 200);
+    },
+  );
+
+  app.openapi(
+    createRoute({
       method: 'put',
       path: '/fairs/{fairId}/exit-request',
       summary: 'Choose one gift brand per unit, replacing an unconfirmed choice',
       ...seekerAccess,
       request: { params: FairParamsSchema, body: describeJsonBody(GiftSelectionSchema) },
-      responses: describeJsonResponse(ExitStateSchema),
+      responses: describeJsonResponse(ExitStateWithTokenSchema),
     }),
     async (context) => {
       const key = { userId: context.var.user.id, fairId: context.req.valid('param').fairId };
       await requestExit(dependencies, key, context.req.valid('json').brands);
-      return context.json(await getExitState(dependencies, key), 200);
+      return context.json(await getExitStateWithToken(dependencies, key), 200);
     },
   );
 

@@ -45,7 +45,7 @@ export function registerProfileRoutes(app: HttpApp, dependencies: Dependencies):
         await lockUserReservations(transaction, userId);
         await upsertProfile(transaction, userId, profile, now);
       });
-      return context.json(await getUser(pool, userId), 200);
+      return context.json(await getUser(dependencies, userId), 200);
     },
   );
 }
