@@ -14,7 +14,7 @@ import {
   SMALL_DARK_JAPANESE,
   stallRequests,
 } from '../support/screenshots.ts';
-import { test } from '../support/test.ts';
+import { expect, test } from '../support/test.ts';
 
 const EXHIBITS_PATH = /\/exhibits$/;
 
@@ -61,6 +61,7 @@ test('exhibitors before the fair', async ({ server, openPhone }) => {
   await phone.page.getByRole('checkbox', { name: /^Software/ }).click();
   await captureScreen(phone, 'exhibitors-job-types', phone.getButton('Show 4 companies'));
   await phone.getButton('Show 4 companies').last().click();
+  await expect(phone.getButton('Show 4 companies')).toHaveCount(1);
   await phone.getButton('Show 4 companies').click();
   await captureScreen(phone, 'exhibitors-filtered', phone.getText('4 of 40'));
 

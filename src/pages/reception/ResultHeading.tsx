@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ScanSignals } from './scanSignals';
 
@@ -24,23 +23,24 @@ export function ResultHeading({
   time,
 }: ResultHeadingProps) {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
   const color = signals.colors.text;
   const announcement = `${title} ${attendeeName ?? ''}`;
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
-    <View className="min-h-[44px] flex-row flex-wrap items-center gap-x-3">
-      {signals.icon ? (
-        <Icon name={signals.icon} size={42} color={color} isFilled />
-      ) : (
-        <ActivityIndicator size="large" color={colors[color]} />
-      )}
-      <Text role="heading" variant={titleVariant} color={color} className="flex-1">
-        {title}
-      </Text>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-[44px] shrink flex-row items-center gap-3">
+        {signals.icon ? (
+          <Icon name={signals.icon} size={42} color={color} isFilled />
+        ) : (
+          <ActivityIndicator size="large" color={colors[color]} />
+        )}
+        <Text role="heading" variant={titleVariant} color={color} className="shrink">
+          {title}
+        </Text>
+      </View>
       {time !== undefined && (
-        <Text variant="label" color={color} isTabular className={isLargeText ? 'w-full' : ''}>
+        <Text variant="label" color={color} isTabular>
           {time}
         </Text>
       )}
