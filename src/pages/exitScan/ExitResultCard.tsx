@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
@@ -12,6 +13,18 @@ import { getExitOutcome, getResultSignals } from './exitResults';
 import { PendingReason } from './PendingReason';
 
 type ExitResult = Schemas['ExitResult'];
+
+// The dismiss button appears where Issue was, so the second tap of a double tap would land on it.
+const DISMISS_DELAY_MS = 600;
+
+function useIsDismissible(): boolean {
+  const [isDismissible, setIsDismissible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDismissible(true), DISMISS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDismissible;
+}
 
 function useResultText(result: ExitResult): { title: string; message: string } {
   const { t } = useTranslation();
@@ -51,6 +64,7 @@ export function ExitResultCard({ result, dismissLabel, onChange, onDismiss }: Ex
   const { title, message } = useResultText(result);
   const retry = api.useMutation('post', '/redemptions/{redemptionId}/retry');
   const exit = 'exit' in result ? result.exit : undefined;
+  const isDismissible = useIsDismissible();
   const redemption = exit?.redemption;
 
   function retryRedemption(redemptionId: string): void {
@@ -75,6 +89,7 @@ export function ExitResultCard({ result, dismissLabel, onChange, onDismiss }: Ex
         <Button
           variant="secondary"
           label={dismissLabel}
+          isDisabled={exit !== undefined && !isDismissible}
           containerClassName="grow"
           onPress={onDismiss}
         />

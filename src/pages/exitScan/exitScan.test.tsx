@@ -65,6 +65,8 @@ const PENDING_ROUTES = {
   'POST /redemptions/redemption-1/retry': buildConfirmedExit('issued'),
 };
 
+jest.useFakeTimers({ now: Date.parse(SERVER_TIME) });
+
 test.each([
   [{ result: 'code_expired' }, 'Code expired'],
   [{ result: 'selection_outdated' }, 'Selection outdated'],
@@ -91,6 +93,15 @@ test('ignores another code until the result is dismissed', async () => {
   await act(async () => device.camera.detectCode('OTHER-TOKEN'));
 
   expect(network.getRequests('POST /exits/preview')).toHaveLength(1);
+});
+
+test('keeps the result when the second tap of a double tap follows Issue', async () => {
+  await scanExitCode({ 'POST /exits': { result: 'ok', exit: buildConfirmedExit('issued') } });
+  await pressButton('Issue');
+
+  await pressButton('Next attendee');
+
+  expect(screen.getByText('Gifts issued')).toBeOnTheScreen();
 });
 
 test('accepts a code that came into view before the dismissal', async () => {
