@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
+import { buildExhibit } from '../../../test/exhibitSamples';
 import { failRequest, type FakeRoutes } from '../../../test/fakeNetwork';
 import { renderApp } from '../../../test/renderApp';
 import { FAIR, PROFILE, SEEKER } from '../../../test/samples';
@@ -64,6 +65,21 @@ test.each([
   await scanCode({ 'POST /interviews/preview': { ...CONSENT, [flag]: true } });
 
   expect(await screen.findByText(warning)).toBeOnTheScreen();
+});
+
+test('ticks the visit list without downloading the exhibitors again', async () => {
+  const exhibit = buildExhibit('A-04', { company: { id: BOOTH.companyId } });
+  const { network } = await scanCode({
+    'GET /fairs': { items: [FAIR] },
+    'GET /fairs/fair-1/exhibits': { items: [exhibit] },
+    'GET /me/saved-companies': { items: [{ companyId: BOOTH.companyId, note: null }] },
+  });
+
+  await pressButton(CONFIRM_LABEL);
+  await pressButton('Done');
+
+  expect(await screen.findByText('1 of 1 met')).toBeOnTheScreen();
+  expect(network.getRequests('GET /fairs/fair-1/exhibits')).toHaveLength(1);
 });
 
 test('plays the success haptic when the chat is unlocked', async () => {

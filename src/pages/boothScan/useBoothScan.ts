@@ -1,9 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { invalidateByEvents } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../services/services';
+import { markExhibitMet } from '../exhibitors/useExhibits';
 
 type Receipt = Schemas['InterviewReceipt'];
 export type ScanRefusal = Exclude<Schemas['InterviewResult'], Receipt>;
@@ -16,11 +16,16 @@ function isRefusal(
 
 /** The two requests of a booth scan: the preview, and the confirmation that sends the profile. */
 export function useBoothScan(onUnlock: (receipt: Receipt) => void) {
-  const { api, device } = useServices();
-  const queryClient = useQueryClient();
+  const services = useServices();
+  const { api, device, queryClient } = services;
   const navigation = useAppNavigation();
   const preview = api.useMutation('post', '/interviews/preview');
   const confirmation = api.useMutation('post', '/interviews', {
+    onSuccess(response) {
+      if (!isRefusal(response)) markExhibitMet(services, response.booth);
+    },
+    // A request without a response may still have created the interview.
+    onError: () => void invalidateByEvents(queryClient, ['exhibits.changed']),
     onSettled: () =>
       void invalidateByEvents(queryClient, ['points.changed', 'conversation.unlocked']),
   });

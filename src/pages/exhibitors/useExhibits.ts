@@ -1,14 +1,30 @@
 import type { Schemas } from '../../api/types';
 import { useServices, type Services } from '../../services/services';
 
-export function getCachedExhibits(
-  { api, queryClient }: Services,
-  fairId: string,
-): Schemas['Exhibit'][] {
-  const { queryKey } = api.queryOptions('get', '/fairs/{fairId}/exhibits', {
-    params: { path: { fairId } },
-  });
-  return queryClient.getQueryData<{ items: Schemas['Exhibit'][] }>(queryKey)?.items ?? [];
+type ExhibitList = { items: Schemas['Exhibit'][] };
+
+function getExhibitsKey({ api }: Services, fairId: string) {
+  return api.queryOptions('get', '/fairs/{fairId}/exhibits', { params: { path: { fairId } } })
+    .queryKey;
+}
+
+export function getCachedExhibits(services: Services, fairId: string): Schemas['Exhibit'][] {
+  return (
+    services.queryClient.getQueryData<ExhibitList>(getExhibitsKey(services, fairId))?.items ?? []
+  );
+}
+
+/** Sets `isMet` in the cached list, which is too large to download again after every booth scan. */
+export function markExhibitMet(services: Services, { fair, companyId }: Schemas['Booth']): void {
+  services.queryClient.setQueryData<ExhibitList>(
+    getExhibitsKey(services, fair.id),
+    (list) =>
+      list && {
+        items: list.items.map((exhibit) =>
+          exhibit.company.id === companyId ? { ...exhibit, isMet: true } : exhibit,
+        ),
+      },
+  );
 }
 
 /** The visible exhibits of a fair. Search, filters and company details all read this one list. */
@@ -21,8 +37,7 @@ export function useExhibits(fairId: string | undefined) {
     {
       enabled: fairId !== undefined,
       select: ({ items }) => items,
-      // An interview sets `isMet`, and announces itself by its points.
-      meta: { invalidateOn: ['exhibits.changed', 'fairs.changed', 'points.changed'] },
+      meta: { invalidateOn: ['exhibits.changed', 'fairs.changed'] },
     },
   );
 }
