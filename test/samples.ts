@@ -22,6 +22,7 @@ export const SEEKER: Schemas['User'] = {
   companyId: null,
   companyName: null,
   profile: PROFILE,
+  initialFairId: 'fair-1',
 };
 
 export const STAFF: Schemas['User'] = {

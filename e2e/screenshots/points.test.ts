@@ -122,14 +122,8 @@ for (const [state, interceptRequests, getLandmark] of [
     }
   });
 
-  test(`exit code and manual exit: ${state}`, async ({ server, openPhone }) => {
-    const { seeker, staff } = await createExitScenario(server, 500);
-    const phone = await openPhone({ user: seeker });
-    await interceptRequests(phone, /\/token$/);
-    await chooseGifts(phone, ['Kiso Pay']);
-    await phone.getButton('Change gifts').waitFor();
-    await captureScreen(phone, `exit-code-${state}`, getLandmark(phone));
-
+  test(`manual exit: ${state}`, async ({ server, openPhone }) => {
+    const { staff } = await createExitScenario(server, 500);
     const staffPhone = await openPhone({ user: staff });
     await interceptRequests(staffPhone, /exit-preview$/);
     await openManualExit(staffPhone);

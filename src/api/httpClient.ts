@@ -70,3 +70,15 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     fetch: (request) => sendRequest(options, request),
   });
 }
+
+/** Narrows the result of a call whose success has a body. A failed call has already thrown. */
+export function getResponseData<Data>({
+  data,
+  response,
+}: {
+  data?: Data;
+  response: Response;
+}): Data {
+  if (data !== undefined) return data;
+  throw new RequestError('internal_error', `Response with status ${response.status} has no body`);
+}

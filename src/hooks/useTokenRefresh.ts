@@ -11,8 +11,9 @@ interface TokenQuery {
  * Returns the query options that refetch a QR token `refreshSeconds` after the server issued it,
  * and whenever its screen becomes visible. The previous token stays until the next one arrives.
  */
-export function useTokenRefresh(refreshSeconds: number) {
+export function useTokenRefresh(refreshSeconds: number, isEnabled = true) {
   const { serverClock } = useServices();
+  const isVisible = useIsScreenVisible();
 
   function getRefetchInterval({ state: { data, error } }: TokenQuery): number {
     if (!data || error) return RETRY_INTERVAL_MS;
@@ -20,5 +21,5 @@ export function useTokenRefresh(refreshSeconds: number) {
     return Math.max(refreshAtMs - serverClock.now().getTime(), 1000);
   }
 
-  return { enabled: useIsScreenVisible(), staleTime: 0, refetchInterval: getRefetchInterval };
+  return { enabled: isEnabled && isVisible, staleTime: 0, refetchInterval: getRefetchInterval };
 }

@@ -31,7 +31,7 @@ export function AttendeeSheet({ fairId, attendee, onChange, onClose }: AttendeeS
     '/fairs/{fairId}/attendees/{reservationId}',
     { params: { path: { fairId, reservationId } } },
     // A cached detail could be older than `attendee`.
-    { ...useStaffQueryOptions(), gcTime: 0 },
+    { ...useStaffQueryOptions(fairId), gcTime: 0 },
   );
   const { status } = detail ?? attendee;
 

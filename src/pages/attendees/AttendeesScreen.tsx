@@ -10,13 +10,17 @@ import { StaffHeader } from '../reception/StaffHeader';
 import { useReceptionFair } from '../reception/useReceptionFair';
 import { AttendeeFilterChips } from './AttendeeFilterChips';
 import { AttendeeList } from './AttendeeList';
+import { useAttendeeCounts } from './useAttendeeCounts';
+import { useAttendeeSearch } from './useAttendeeSearch';
 
 export function AttendeesScreen() {
   const { t } = useTranslation();
-  const { fair } = useReceptionFair();
+  const { fair, earlyFairId } = useReceptionFair();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Schemas['AttendeeFilter']>('all');
   const term = useDebounce(searchText.trim());
+  useAttendeeCounts(earlyFairId);
+  useAttendeeSearch(earlyFairId, { term, filter });
 
   function clearCriteria(): void {
     setSearchText('');

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { RequestError } from '../../api/errors';
+import { getResponseData } from '../../api/httpClient';
 import type { Schemas } from '../../api/types';
 import { useServices } from '../../services/services';
 import { useStaffQueryOptions } from './useStaffQueryOptions';
@@ -10,19 +10,18 @@ export interface AttendeeCriteria {
 }
 
 /** The previous result stays while the next one loads, so that the list does not flicker. */
-export function useAttendeeSearch(fairId: string, { term, filter }: AttendeeCriteria) {
+export function useAttendeeSearch(fairId: string | undefined, { term, filter }: AttendeeCriteria) {
   const { http } = useServices();
   // openapi-react-query sends a cursor only in the URL, and this route takes it in the body.
   return useInfiniteQuery({
-    ...useStaffQueryOptions(),
+    ...useStaffQueryOptions(fairId),
     queryKey: ['attendees', fairId, term, filter],
     async queryFn({ pageParam }) {
-      const { data } = await http.POST('/fairs/{fairId}/attendees/search', {
-        params: { path: { fairId } },
+      const response = await http.POST('/fairs/{fairId}/attendees/search', {
+        params: { path: { fairId: fairId ?? '' } },
         body: { term, filter, cursor: pageParam ?? undefined },
       });
-      if (!data) throw new RequestError('internal_error', 'The attendee search returned no page');
-      return data;
+      return getResponseData(response);
     },
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,

@@ -3,29 +3,20 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { RotatingQrCode } from '../../components/RotatingQrCode';
 import { Text } from '../../components/Text';
-import { useTokenRefresh } from '../../hooks/useTokenRefresh';
 import { useUser } from '../../hooks/useUser';
-import { useServices } from '../../services/services';
-
-const REFRESH_SECONDS = 5 * 60;
+import { BOOTH_REFRESH_SECONDS, useBoothToken } from './useBoothToken';
 
 export function BoothCodeCard({ exhibit }: { exhibit: Schemas['CompanyExhibit'] }) {
   const { t } = useTranslation();
-  const { api } = useServices();
   const { companyName } = useUser();
-  const query = api.useQuery(
-    'get',
-    '/fairs/{fairId}/booth-token',
-    { params: { path: { fairId: exhibit.fair.id } } },
-    useTokenRefresh(REFRESH_SECONDS),
-  );
+  const query = useBoothToken(exhibit.fair.id);
 
   return (
     <RotatingQrCode
       query={query}
       title={t('boothCode.codeTitle')}
       subtitle={t('boothCode.codeSubtitle')}
-      refreshSeconds={REFRESH_SECONDS}
+      refreshSeconds={BOOTH_REFRESH_SECONDS}
       fallbackMessage={t('boothCode.codeFallback')}
     >
       <View accessible className="items-center gap-0.5">

@@ -4,11 +4,13 @@ import { QrCodeSkeleton } from '../../components/QrCodeCard';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useEarlyFairId } from '../../hooks/useEarlyFairId';
 import { useToday } from '../../hooks/useServerTime';
 import { getBoothState, selectBooth } from './boothState';
 import { ExhibitHeader } from './ExhibitHeader';
 import { NoFairToday } from './NoFairToday';
 import { TodayBooth } from './TodayBooth';
+import { useBoothToken } from './useBoothToken';
 import { useCompanyExhibits } from './useCompanyExhibits';
 
 export function BoothCodeScreen() {
@@ -19,6 +21,7 @@ export function BoothCodeScreen() {
   const todayExhibits = query.data?.filter(({ fair }) => fair.date === today) ?? [];
   const exhibit = selectBooth(todayExhibits, selectedFairId);
   const isActive = exhibit && getBoothState(exhibit) === 'active';
+  useBoothToken(useEarlyFairId(query));
 
   return (
     <Screen

@@ -4,11 +4,13 @@ import type { Schemas } from '../../api/types';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useEarlyFairId } from '../../hooks/useEarlyFairId';
 import { useToday } from '../../hooks/useServerTime';
 import { ExhibitHeader } from '../boothCode/ExhibitHeader';
 import { useCompanyExhibits } from '../boothCode/useCompanyExhibits';
 import { CandidateList } from './CandidateList';
 import { NoCandidates } from './NoCandidates';
+import { useCandidates } from './useCandidates';
 
 type Exhibit = Schemas['CompanyExhibit'];
 
@@ -31,6 +33,7 @@ export function CandidatesScreen() {
     .filter(({ fair }) => fair.date <= today)
     .sort((first, second) => second.fair.date.localeCompare(first.fair.date));
   const exhibit = selectExhibit(exhibits, selectedFairId);
+  useCandidates(useEarlyFairId(query), { search: '' });
 
   return (
     <Screen

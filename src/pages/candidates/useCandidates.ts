@@ -16,15 +16,16 @@ export interface CandidateFilter {
 }
 
 /** The pages of a fair's candidates. Only the unfiltered list is stored on the phone. */
-export function useCandidates(fairId: string, filter: CandidateFilter) {
+export function useCandidates(fairId: string | undefined, filter: CandidateFilter) {
   const { api } = useServices();
   const isVisible = useIsScreenVisible();
   const isPersisted = filter.search === '' && filter.status === undefined;
   return api.useInfiniteQuery(
     'get',
     LIST_PATH,
-    { params: { path: { fairId }, query: filter } },
+    { params: { path: { fairId: fairId ?? '' }, query: filter } },
     {
+      enabled: fairId !== undefined,
       initialPageParam: null,
       getNextPageParam: ({ nextCursor }: Schemas['CandidatePage']) => nextCursor,
       placeholderData: keepPreviousData,

@@ -5,11 +5,13 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useEarlyFairId } from '../../hooks/useEarlyFairId';
 import { useFairs } from '../../hooks/useFairs';
 import { useFormat } from '../../i18n/useFormat';
 import { CheckedInView } from './CheckedInView';
 import { CheckInCodeView } from './CheckInCodeView';
 import { NoCodeView } from './NoCodeView';
+import { useCheckInToken } from './useCheckInToken';
 import { useCheckInWatcher } from './useCheckInWatcher';
 
 function CheckInContent({ fair }: { fair: Schemas['Fair'] | undefined }) {
@@ -40,6 +42,7 @@ export function CheckInCodeScreen({ route }: ScreenProps<'CheckInCode'>) {
   const { formatFairLabel } = useFormat();
   const fairsQuery = useFairs();
   const fair = fairsQuery.data?.find(({ id }) => id === route.params.fairId);
+  useCheckInToken(useEarlyFairId(fairsQuery, route.params.fairId));
   useCheckInWatcher(fair);
 
   return (

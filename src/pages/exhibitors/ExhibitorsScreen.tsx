@@ -5,11 +5,13 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useEarlyFairId } from '../../hooks/useEarlyFairId';
 import { selectFair } from '../../hooks/useFairs';
 import { useUpcomingFairs } from '../fairs/useUpcomingFairs';
 import { FairExhibitors } from './FairExhibitors';
 import { NO_FILTERS } from './filters';
 import { ExhibitorListSkeleton } from './Skeletons';
+import { useVisitList } from './useVisitList';
 
 interface ExhibitorsParams {
   fairId?: string;
@@ -36,6 +38,7 @@ export function ExhibitorsScreen({ route }: { route: { params?: ExhibitorsParams
   const { fairId, setFairId, filters, setFilters } = useSelection(route.params);
   const fairs = fairsQuery.data ?? [];
   const fair = selectFair(fairs, fairId);
+  useVisitList(useEarlyFairId(fairsQuery, fairId));
 
   if (fair) {
     return (

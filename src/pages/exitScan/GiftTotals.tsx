@@ -8,8 +8,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
-import { useServices } from '../../services/services';
-import { useStaffQueryOptions } from '../attendees/useStaffQueryOptions';
+import type { useGiftTotals } from './useGiftTotals';
 
 function Figure({ label, value }: { label: string; value: number }) {
   const { formatNumber } = useFormat();
@@ -60,15 +59,9 @@ function TotalsCard({ totals: { exitCount, items } }: { totals: Schemas['GiftTot
   );
 }
 
-export function GiftTotals({ fairId }: { fairId: string }) {
+export function GiftTotals({ query }: { query: ReturnType<typeof useGiftTotals> }) {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const { data, error, refetch } = api.useQuery(
-    'get',
-    '/fairs/{fairId}/gift-totals',
-    { params: { path: { fairId } } },
-    useStaffQueryOptions(),
-  );
+  const { data, error, refetch } = query;
 
   return (
     <View className="gap-3 pt-3">

@@ -14,6 +14,7 @@ import { StaffHeader } from '../reception/StaffHeader';
 import { useReceptionFair } from '../reception/useReceptionFair';
 import { GiftTotals } from './GiftTotals';
 import { PendingRedemptionCard } from './PendingRedemptionCard';
+import { useGiftTotals } from './useGiftTotals';
 import { usePendingRedemptionCount } from './usePendingRedemptionCount';
 import { usePendingRedemptions } from './usePendingRedemptions';
 import { useRedemptionRetry } from './useRedemptionRetry';
@@ -22,7 +23,8 @@ export function GiftsScreen() {
   const { t } = useTranslation();
   const { queryClient } = useServices();
   const { formatNumber } = useFormat();
-  const { fair } = useReceptionFair();
+  const { fair, earlyFairId } = useReceptionFair();
+  const totalsQuery = useGiftTotals(fair?.id ?? earlyFairId);
   const today = useToday();
   const query = usePendingRedemptions();
   const pendingCount = usePendingRedemptionCount();
@@ -71,7 +73,7 @@ export function GiftsScreen() {
                 message={t('exitScan.gifts.emptyMessage')}
               />
             }
-            ListFooterComponent={fair && <GiftTotals fairId={fair.id} />}
+            ListFooterComponent={fair && <GiftTotals query={totalsQuery} />}
             onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
             onRefresh={() => invalidateByEvents(queryClient, ['exit.changed'])}
           />

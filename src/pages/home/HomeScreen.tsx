@@ -9,10 +9,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
+import { useEarlyFairId } from '../../hooks/useEarlyFairId';
 import { selectFair } from '../../hooks/useFairs';
 import { useToday } from '../../hooks/useServerTime';
 import { useUserName } from '../../hooks/useUser';
 import { useServices } from '../../services/services';
+import { useVisitList } from '../exhibitors/useVisitList';
 import { VisitList } from '../exhibitors/VisitList';
 import { FairStatusBanner } from '../fairs/FairStatusBanner';
 import { useUpcomingFairs } from '../fairs/useUpcomingFairs';
@@ -75,6 +77,7 @@ export function HomeScreen() {
   const [selectedFairId, setSelectedFairId] = useState<string>();
   const fairs = fairsQuery.data ?? [];
   const featuredFair = selectFair(fairs, selectedFairId);
+  useVisitList(useEarlyFairId(fairsQuery));
 
   return (
     <Screen

@@ -4,13 +4,10 @@ import { Button } from '../../components/Button';
 import { RotatingQrCode } from '../../components/RotatingQrCode';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
-import { useTokenRefresh } from '../../hooks/useTokenRefresh';
 import { useUserName } from '../../hooks/useUser';
-import { useServices } from '../../services/services';
 import { BrandSummary } from './BrandSummary';
 import { ExitNotices } from './ExitNotices';
-
-const REFRESH_SECONDS = 5 * 60;
+import { EXIT_REFRESH_SECONDS, useExitToken } from './exitToken';
 
 interface ExitCodeProps {
   state: Schemas['ExitState'];
@@ -20,14 +17,8 @@ interface ExitCodeProps {
 
 export function ExitCode({ state, request, onChangeGifts }: ExitCodeProps) {
   const { t } = useTranslation();
-  const { api } = useServices();
   const userName = useUserName();
-  const query = api.useQuery(
-    'get',
-    '/exit-requests/{exitRequestId}/token',
-    { params: { path: { exitRequestId: request.id } } },
-    useTokenRefresh(REFRESH_SECONDS),
-  );
+  const query = useExitToken(request.id);
   const brands = request.brands.flatMap(
     (brandId) => state.activeBrands.find(({ id }) => id === brandId) ?? [],
   );
@@ -39,7 +30,7 @@ export function ExitCode({ state, request, onChangeGifts }: ExitCodeProps) {
         query={query}
         title={t('points.exit.codeTitle')}
         subtitle={t('points.exit.codeSubtitle')}
-        refreshSeconds={REFRESH_SECONDS}
+        refreshSeconds={EXIT_REFRESH_SECONDS}
         fallbackMessage={t('points.exit.codeFallback')}
       >
         <Text variant="heading" className="text-center">

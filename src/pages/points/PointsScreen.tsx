@@ -4,12 +4,13 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useEarlyFairId } from '../../hooks/useEarlyFairId';
 import { selectFair } from '../../hooks/useFairs';
 import { useFormat } from '../../i18n/useFormat';
 import { EarningGuide, LapseRule } from './EarningGuide';
 import { FairPoints } from './FairPoints';
 import { PointsSkeleton } from './PointsSkeleton';
-import { usePointFairs } from './queries';
+import { usePointFairs, usePointSummary, useRedemptions } from './queries';
 
 interface PointsScreenProps {
   route: { params?: { fairId?: string } };
@@ -23,6 +24,8 @@ export function PointsScreen({ route, navigation }: PointsScreenProps) {
   const fairs = fairsQuery.data ?? [];
   const fair = selectFair(fairs, route.params?.fairId);
   const selectFairId = (fairId: string) => navigation.setParams({ fairId });
+  usePointSummary(useEarlyFairId(fairsQuery, route.params?.fairId));
+  useRedemptions();
 
   const switcher = fair && (
     <FairSwitcher

@@ -13,7 +13,7 @@ interface ZeroUnitRequestProps {
   onSaved(): void;
 }
 
-/** With zero units there is nothing to choose, so the exit is requested on mount. */
+/** With zero units there is nothing to choose, so a further exit is requested on mount. */
 export function ZeroUnitRequest({ fairId, state, onSaved }: ZeroUnitRequestProps) {
   const { saveBrands, error } = useExitRequest(fairId, onSaved);
   const requestExit = useEffectEvent(() => saveBrands([]));

@@ -23,13 +23,13 @@ export function usePointFairs() {
   };
 }
 
-export function usePointSummary(fairId: string) {
+export function usePointSummary(fairId: string | undefined) {
   const { api } = useServices();
   return api.useQuery(
     'get',
     '/fairs/{fairId}/points',
-    { params: { path: { fairId } } },
-    { meta: { invalidateOn: ['points.changed'] } },
+    { params: { path: { fairId: fairId ?? '' } } },
+    { enabled: fairId !== undefined, meta: { invalidateOn: ['points.changed'] } },
   );
 }
 

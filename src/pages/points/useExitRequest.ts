@@ -1,14 +1,16 @@
 import { useServices } from '../../services/services';
+import { cacheExitToken } from './exitToken';
 
 export function useExitRequest(fairId: string, onSaved: () => void) {
-  const { api, queryClient } = useServices();
+  const services = useServices();
+  const { api, queryClient } = services;
   const { queryKey } = api.queryOptions('get', '/fairs/{fairId}/exit', {
     params: { path: { fairId } },
   });
   const { mutate, isPending, error } = api.useMutation('put', '/fairs/{fairId}/exit-request', {
-    async onSuccess(state) {
+    async onSuccess(response) {
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, state);
+      queryClient.setQueryData(queryKey, cacheExitToken(services, response));
       onSaved();
     },
     onError: () => void queryClient.invalidateQueries({ queryKey }),

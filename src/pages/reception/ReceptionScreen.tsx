@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/ListRow';
 import { Scanner } from '../../components/scanner/Scanner';
 import { AttendeeSheet } from '../attendees/AttendeeSheet';
+import { useAttendeeCounts } from '../attendees/useAttendeeCounts';
 import { NoFairScreen } from './NoFairScreen';
 import { RecentScansSheet } from './RecentScansSheet';
 import { ReceptionBanner } from './ReceptionBanner';
@@ -88,6 +89,7 @@ function ReceptionScanner({ fair }: { fair: Schemas['Fair'] }) {
 
 export function ReceptionScreen() {
   const { t } = useTranslation();
-  const { fair } = useReceptionFair();
+  const { fair, earlyFairId } = useReceptionFair();
+  useAttendeeCounts(earlyFairId);
   return fair ? <ReceptionScanner fair={fair} /> : <NoFairScreen title={t('reception.title')} />;
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { isTransientFailure, RequestError } from '../../api/errors';
+import { isTransientFailure } from '../../api/errors';
+import { getResponseData } from '../../api/httpClient';
 import { invalidateByEvents } from '../../api/queryClient';
 import { useServices } from '../../services/services';
 import type { ScanRequest } from './scans';
@@ -13,11 +14,10 @@ export function useCheckInRequest() {
 
   async function sendCheckIn({ fairId, scanId, subject }: ScanRequest) {
     const params = { path: { fairId } };
-    const { data } = await ('token' in subject
+    const response = await ('token' in subject
       ? http.POST('/fairs/{fairId}/check-ins', { params, body: { ...subject, scanId } })
       : http.POST('/fairs/{fairId}/manual-check-ins', { params, body: { ...subject, scanId } }));
-    if (!data) throw new RequestError('internal_error', `Scan ${scanId} returned no outcome`);
-    return data;
+    return getResponseData(response);
   }
 
   return useMutation({

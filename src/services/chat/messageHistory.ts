@@ -1,6 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { RequestError } from '../../api/errors';
-import type { HttpClient } from '../../api/httpClient';
+import { getResponseData, type HttpClient } from '../../api/httpClient';
 import type { Schemas } from '../../api/types';
 
 const RETAINED_MESSAGE_COUNT = 50;
@@ -70,11 +69,10 @@ async function fetchPage(
   conversationId: string,
   query: { before?: number; after?: number },
 ): Promise<Schemas['MessagePage']> {
-  const { data } = await http.GET('/conversations/{conversationId}/messages', {
+  const response = await http.GET('/conversations/{conversationId}/messages', {
     params: { path: { conversationId }, query },
   });
-  if (!data) throw new RequestError('internal_error', 'The message page has no body');
-  return data;
+  return getResponseData(response);
 }
 
 /** Returns the latest page, or the cached history with every message that followed it. */
