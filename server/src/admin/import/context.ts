@@ -1,7 +1,8 @@
-import type { CellValue, Sheet } from 'read-excel-file/node';
+import type { CellValue } from 'read-excel-file/node';
 import type { Transaction } from '../../db/query.ts';
 import { formatDateCell } from '../workbook/dateCells.ts';
 import type { SheetDefinition } from '../workbook/sheetDefinition.ts';
+import type { InputSheet } from '../workbook/unreadableCells.ts';
 
 export interface Fault {
   sheetName: string;
@@ -30,7 +31,7 @@ export interface ImportResult {
 export interface ImportContext extends ImportResult {
   transaction: Transaction;
   now: Date;
-  workbook: Sheet[];
+  workbook: InputSheet[];
   /** The keys in each sheet that has been read, including those of rows with faults. */
   listedKeys: Map<SheetDefinition, Set<string>>;
 }

@@ -1,4 +1,3 @@
-import type { Sheet } from 'read-excel-file/node';
 import { runTransaction } from '../../db/query.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createRevocationEvent } from '../../features/auth/sessions.ts';
@@ -8,6 +7,7 @@ import type { AddressedEvent } from '../../realtime/events.ts';
 import { CHOICES_SHEET_NAME } from '../workbook/choiceCells.ts';
 import { matchesLabel } from '../workbook/label.ts';
 import { SHEETS } from '../workbook/sheets.ts';
+import type { InputSheet } from '../workbook/unreadableCells.ts';
 import type { Change, ImportContext, ImportResult } from './context.ts';
 import { importAccounts } from './importAccounts.ts';
 import { importCompanies, importExhibits, importJobPostings } from './importExhibitors.ts';
@@ -26,7 +26,7 @@ const BEGIN_IMPORT = `
   SELECT pg_advisory_xact_lock(hashtext('import_workbook'));
   SAVEPOINT before_import`;
 
-function listUnknownSheetWarnings(workbook: Sheet[]): string[] {
+function listUnknownSheetWarnings(workbook: InputSheet[]): string[] {
   const unknownNames = workbook
     .map(({ sheet }) => sheet)
     .filter((sheetName) => !SHEETS.some(({ name }) => matchesLabel(sheetName, name)));
@@ -62,7 +62,7 @@ async function importSheets(context: ImportContext) {
 /** Imports `workbook` in one transaction, which is rolled back on a dry run or on any fault. */
 export async function importWorkbook(
   dependencies: Dependencies,
-  workbook: Sheet[],
+  workbook: InputSheet[],
   { isDryRun = false } = {},
 ): Promise<ImportResult> {
   const warnings = listUnknownSheetWarnings(workbook);

@@ -1,6 +1,7 @@
-import type { Row, Sheet } from 'read-excel-file/node';
+import type { Row } from 'read-excel-file/node';
 import { CellError } from '../workbook/cellType.ts';
 import type { Column, SheetDefinition } from '../workbook/sheetDefinition.ts';
+import { formatCellKey, type InputSheet } from '../workbook/unreadableCells.ts';
 import { formatCell, type ImportResult, type SheetRow } from './context.ts';
 import { readHeader, type Header } from './header.ts';
 
@@ -12,18 +13,19 @@ export interface ParsedRow extends SheetRow {
 interface Source {
   result: ImportResult;
   definition: SheetDefinition;
-  sheetName: string;
+  sheet: InputSheet;
   header: Header;
 }
 
-function parseCell(column: Column, cell: Row[number]): unknown {
+function parseCell(column: Column, cell: Row[number], unreadableReason?: string): unknown {
   if (cell !== null) return column.type.parseCell(cell);
+  if (unreadableReason) throw new CellError(unreadableReason);
   if (column.isRequired) throw new CellError('Must not be empty');
   return column.emptyValue;
 }
 
 function parseRow(source: Source, cells: Row, rowNumber: number): ParsedRow {
-  const { result, definition, sheetName, header } = source;
+  const { result, definition, sheet, header } = source;
   const getCell = (row: Row, columnName: string) =>
     row[header.indexesByColumnName.get(columnName) ?? -1] ?? null;
 
@@ -35,7 +37,7 @@ function parseRow(source: Source, cells: Row, rowNumber: number): ParsedRow {
       const column = definition.columns[columnName];
       const cell = getCell(cells, columnName);
       result.faults.push({
-        sheetName,
+        sheetName: sheet.sheet,
         rowNumber,
         header: String(getCell(header.cells, columnName) ?? column?.header.en),
         value: cell === null || column?.type.isSecret ? undefined : formatCell(cell),
@@ -46,9 +48,11 @@ function parseRow(source: Source, cells: Row, rowNumber: number): ParsedRow {
   };
 
   for (const [columnName, column] of Object.entries(definition.columns)) {
-    if (!header.indexesByColumnName.has(columnName)) continue;
+    const columnIndex = header.indexesByColumnName.get(columnName);
+    if (columnIndex === undefined) continue;
+    const unreadableReason = sheet.unreadableCells?.get(formatCellKey(rowNumber - 1, columnIndex));
     try {
-      row.values[columnName] = parseCell(column, getCell(cells, columnName));
+      row.values[columnName] = parseCell(column, getCell(cells, columnName), unreadableReason);
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
       row.addFault(columnName, error.message);
@@ -75,12 +79,12 @@ function isFillerRow(header: Header, cells: Row): boolean {
 export function parseSheet(
   result: ImportResult,
   definition: SheetDefinition,
-  sheet: Sheet,
+  sheet: InputSheet,
 ): ParsedRow[] {
   const header = readHeader(result, definition, sheet);
   if (!header) return [];
 
-  const source = { result, definition, sheetName: sheet.sheet, header };
+  const source = { result, definition, sheet, header };
   const rows: ParsedRow[] = [];
   const rowNumbersByKey = new Map<string, number>();
   for (const [index, cells] of sheet.data.entries()) {

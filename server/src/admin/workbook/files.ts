@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { stat, writeFile } from 'node:fs/promises';
-import readExcelFile, { type Sheet as InputSheet } from 'read-excel-file/node';
+import { readFile, stat, writeFile } from 'node:fs/promises';
+import readExcelFile from 'read-excel-file/node';
 import writeExcelFile, { type Cell, type Sheet } from 'write-excel-file/node';
+import { markUnreadableCells, type InputSheet } from './unreadableCells.ts';
 
 export const MAX_WORKBOOK_MEGABYTES = 10;
 
@@ -18,7 +19,8 @@ export async function readWorkbookFile(path: string): Promise<InputSheet[]> {
     throw new Error(`${path} is larger than ${MAX_WORKBOOK_MEGABYTES} MB. Split the workbook.`);
   }
   try {
-    return await readExcelFile(path);
+    const file = await readFile(path);
+    return markUnreadableCells(file, await readExcelFile(file));
   } catch (cause) {
     throw new Error(
       `${path} is not a readable .xlsx workbook. Save it from Excel as .xlsx, without a password.`,
