@@ -3,10 +3,16 @@ import type { Store } from '../../src/services/store';
 
 /** Wraps `network` so that requests fail and sockets close while `isOffline` is true. */
 export function createSwitchableNetwork(network: Network, isOffline: Store<boolean>): Network {
+  function assertOnline(): void {
+    if (isOffline.getValue()) throw new TypeError('The offline switch is on');
+  }
+
   return {
     async fetch(request, init) {
-      if (isOffline.getValue()) throw new TypeError('The offline switch is on');
-      return network.fetch(request, init);
+      assertOnline();
+      const response = await network.fetch(request, init);
+      assertOnline();
+      return response;
     },
     openSocket(url, protocols) {
       const socket = network.openSocket(url, protocols);
