@@ -115,6 +115,19 @@ test('opens the screen of the notification that launched the app', async () => {
   expect(await screen.findByRole('heading', { name: 'Check-in code' })).toBeOnTheScreen();
 });
 
+test('requests the check-in code of a tapped reminder before the fairs have loaded', async () => {
+  const { network } = await renderApp({
+    user: SEEKER,
+    routes: { ...ROUTES, 'GET /fairs': () => new Promise(() => {}) },
+    configureDevice: ({ notifications }) =>
+      notifications.tapNotification({ kind: 'fair_today', fairId: FAIR.id }),
+  });
+
+  await screen.findByRole('heading', { name: 'Check-in code' });
+
+  expect(network.getRequests(`GET /fairs/${FAIR.id}/check-in-token`)).toHaveLength(1);
+});
+
 test('displays a message push for every chat but the open one', async () => {
   const { device } = await renderApp({ user: SEEKER, routes: ROUTES });
   await screen.findByRole('tab', { name: 'Home' });
