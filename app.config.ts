@@ -31,7 +31,7 @@ function getApiHostname(): string {
 const config: ExpoConfig = {
   name: 'Meguri',
   slug: 'meguri',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -10,7 +10,7 @@ import {
 // Registering the routes calls no dependency; only handling a request does.
 const document = createApp({} as Dependencies).getOpenAPI31Document({
   openapi: '3.1.0',
-  info: { title: 'Meguri API', version: '1.0.0' },
+  info: { title: 'Meguri API', version: '1.1.0' },
   'x-point-rules': { CHECK_IN_POINTS, INTERVIEW_POINTS, POINTS_PER_GIFT },
 });
 
