@@ -7,7 +7,7 @@ import {
   meetCompany,
   requestExitToken,
 } from '../../server/test/fixtures/gifts.ts';
-import { chooseGifts, openManualExit, scanExitCode, selectBrands } from '../support/exit.ts';
+import { openManualExit, scanExitCode, selectBrands } from '../support/exit.ts';
 import type { Phone } from '../support/phone.ts';
 import {
   captureScreen,
